@@ -1,0 +1,35 @@
+import { io } from 'socket.io-client';
+
+import type { ApiClient } from './client';
+
+export interface ChangeSocket {
+  /** Does nothing while the socket is connected or retrying. */
+  connect(): void;
+  disconnect(): void;
+}
+
+/** `onHint` means "pull now": after an event, and after a connection, which may have missed one. */
+export function createChangeSocket(api: ApiClient, onHint: () => void): ChangeSocket {
+  const { origin, pathname } = new URL(api.serverAddress);
+  const socket = io(origin, {
+    path: `${pathname.replace(/\/$/, '')}/socket.io`,
+    auth: { token: api.token },
+    transports: ['websocket'],
+    reconnectionDelayMax: 60_000,
+    autoConnect: false,
+    forceNew: true,
+  });
+  socket.on('connect', onHint);
+  socket.on('activity.changed', onHint);
+  socket.on('timesheet.changed', onHint);
+  socket.on('disconnect', (reason) => {
+    // The server closes the socket of a revoked token or license; a sync finds out which it was.
+    if (reason === 'io server disconnect') {
+      onHint();
+    }
+  });
+  return {
+    connect: () => void (socket.active || socket.connect()),
+    disconnect: () => void socket.disconnect(),
+  };
+}
