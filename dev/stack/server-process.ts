@@ -29,11 +29,26 @@ export async function stopChildProcess(child: ChildProcess): Promise<void> {
   }
 }
 
-async function isServerHealthy(serverUrl: string): Promise<boolean> {
-  return fetch(`${serverUrl}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
+/** Resolves when `readyUrl` answers. Rejects, leaving `child` stopped, on its exit or a timeout. */
+export async function waitForChildProcess(
+  child: ChildProcess,
+  readyUrl: string,
+  getLog: () => string,
+): Promise<void> {
+  try {
+    await waitUntil(readyUrl, () => {
+      if (hasExited(child)) {
+        throw new Error(`The process for ${readyUrl} exited with ${child.exitCode}.\n${getLog()}`);
+      }
+      return fetch(readyUrl).then(
+        (response) => response.ok,
+        () => false,
+      );
+    });
+  } catch (error) {
+    await stopChildProcess(child);
+    throw error;
+  }
 }
 
 /** Starts the server from source and resolves when `serverUrl` passes the health check. */
@@ -53,17 +68,7 @@ export async function startServerProcess(
       onOutput?.(output);
     });
   }
-  try {
-    await waitUntil(`the server at ${serverUrl}`, () => {
-      if (hasExited(child)) {
-        throw new Error(`The server exited with code ${child.exitCode} at startup:\n${log}`);
-      }
-      return isServerHealthy(serverUrl);
-    });
-  } catch (error) {
-    await stopChildProcess(child);
-    throw error;
-  }
+  await waitForChildProcess(child, `${serverUrl}/health`, () => log);
   return { getLog: () => log, stop: () => stopChildProcess(child) };
 }
 

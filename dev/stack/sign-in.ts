@@ -6,31 +6,19 @@ import type { User } from '@/domain/records';
 
 const APP_REDIRECT_URI = 'workface://auth';
 
-function readAttribute(tag: string, name: string): string {
-  const value = new RegExp(`\\s${name}="([^"]*)"`).exec(tag)?.[1] ?? '';
-  return value.replaceAll('&amp;', '&');
-}
-
-/** Posts the first form of `page` with its hidden inputs and `values`, without following redirects. */
-async function submitForm(page: Response, values: Record<string, string>): Promise<Response> {
-  const html = await page.text();
-  const form = /<form[\s\S]*?<\/form>/.exec(html)?.[0];
-  if (!page.ok || !form) {
-    throw new Error(`Expected a sign-in form at ${page.url}, received ${page.status}:\n${html}`);
-  }
-  const fields = new URLSearchParams(values);
-  for (const input of form.match(/<input[^>]*type="hidden"[^>]*>/g) ?? []) {
-    fields.set(readAttribute(input, 'name'), readAttribute(input, 'value'));
-  }
-  return fetch(new URL(readAttribute(form, 'action'), page.url).href, {
+/** Posts `fields` as a form and returns the absolute URL of the redirect that follows. */
+async function submitForm(url: string, fields: Record<string, string>): Promise<string> {
+  const response = await fetch(url, {
     method: 'POST',
-    headers: {
-      'Content-Type': 'application/x-www-form-urlencoded',
-      Origin: new URL(page.url).origin,
-    },
-    body: fields.toString(),
+    headers: { 'Content-Type': 'application/x-www-form-urlencoded', Origin: new URL(url).origin },
+    body: new URLSearchParams(fields).toString(),
     redirect: 'manual',
   });
+  const location = response.headers.get('Location');
+  if (!location) {
+    throw new Error(`Expected a redirect from POST ${url}, received status ${response.status}`);
+  }
+  return new URL(location, url).href;
 }
 
 /** Fills in the server's sign-in page as `email` and returns the URL that it redirects to. */
@@ -39,19 +27,11 @@ export async function completeSignInPage(
   signInUrl: string,
   email: string,
 ): Promise<string> {
-  const codePage = submitForm(await fetch(signInUrl), { email });
+  let codePageUrl = '';
   const code = await inbox.receiveSignInCode(email, async () => {
-    const { ok, status } = await codePage;
-    if (!ok) {
-      throw new Error(`The sign-in page refused ${email} with status ${status}`);
-    }
+    codePageUrl = await submitForm(signInUrl, { email });
   });
-  const response = await submitForm(await codePage, { code });
-  const redirectUrl = response.headers.get('Location');
-  if (!redirectUrl) {
-    throw new Error(`Expected a redirect after the code of ${email}, received ${response.status}`);
-  }
-  return redirectUrl;
+  return submitForm(codePageUrl, { code });
 }
 
 /** Signs in as the app does: sign-in page, mailed code, then the PKCE token exchange. */

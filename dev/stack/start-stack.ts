@@ -6,7 +6,7 @@ import type { QueryResultRow } from 'pg';
 import type { ApiClient, Invitation } from './api-client';
 import { createTemporaryDatabase, queryDatabase } from './database';
 import { startGeocoder, type Geocoder } from './geocoder';
-import { findFreePort, getLoopbackUrl } from './http-server';
+import { findFreePort, getLoopbackUrl, LOOPBACK_HOST } from './http-server';
 import { startInbox, type Inbox } from './inbox';
 import { runServerCli, startServerProcess } from './server-process';
 import { completeSignInPage, signIn } from './sign-in';
@@ -66,6 +66,7 @@ async function startServices(options: StackOptions, cleanups: Cleanup[]): Promis
   const env = {
     ...process.env,
     DATABASE_URL: databaseUrl,
+    HOST: LOOPBACK_HOST,
     PORT: `${port}`,
     PUBLIC_URL: serverUrl,
     SMTP_URL: inbox.smtpUrl,
