@@ -1,0 +1,19 @@
+import { createAppSignInRoutes } from './auth/app-sign-in-routes';
+import { createPlannerSessionRoutes } from './auth/planner-session';
+import { createTokenRoutes } from './auth/token-routes';
+import type { Dependencies } from './dependencies';
+import { createHealthRoutes } from './http/health-routes';
+import type { Router } from './http/router';
+import { createPageRoutes } from './pages/routes';
+import { createUserRoutes } from './users/routes';
+
+/** Each router declares its full paths. */
+export const ROUTER_FACTORIES: ((dependencies: Dependencies) => Router)[] = [
+  createHealthRoutes,
+  createPageRoutes,
+  createAppSignInRoutes,
+  createTokenRoutes,
+  createUserRoutes,
+  // Its middleware protects the routers after it that serve /planner.
+  createPlannerSessionRoutes,
+];
