@@ -1,0 +1,39 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+export interface DiscardGuard {
+  isAsking: boolean;
+  discardChanges: () => void;
+  keepEditing: () => void;
+  /** Call after a save and before navigating away, while `isDirty` is still true. */
+  allowLeaving: () => void;
+}
+
+/** Holds back navigation away from the screen while `isDirty`. Render it with `DiscardSheet`. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  return {
+    isAsking: blockedAction !== null,
+    discardChanges: () => {
+      setBlockedAction(null);
+      if (blockedAction) {
+        navigation.dispatch(blockedAction);
+      }
+    },
+    keepEditing: () => setBlockedAction(null),
+    allowLeaving: () => {
+      isLeavingAllowed.current = true;
+    },
+  };
+}

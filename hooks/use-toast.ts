@@ -1,0 +1,21 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import { createContext, useContext } from 'react';
+
+export interface Toast {
+  message: string;
+  icon?: keyof typeof Ionicons.glyphMap;
+  action?: { label: string; onPress: () => void };
+}
+
+export type ShowToast = (toast: Toast) => void;
+
+export const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a stable function that shows a toast in place of the current one. */
+export function useToast(): ShowToast {
+  const showToast = useContext(ShowToastContext);
+  if (!showToast) {
+    throw new Error('useToast requires a ToastProvider ancestor.');
+  }
+  return showToast;
+}
