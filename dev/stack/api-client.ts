@@ -61,7 +61,8 @@ export class ApiClient {
   }
 
   async inviteUser(invitation: Invitation): Promise<User> {
-    return readJson(await this.sendRequest('/users', invitation));
+    const response = await this.sendRequest('/users', invitation);
+    return (await readJson<{ user: User }>(response)).user;
   }
 
   /** Pushes any number of changes in order and returns the server's result for each. */

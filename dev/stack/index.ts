@@ -5,3 +5,4 @@ export { startStack, type Stack } from './start-stack';
 export { TEST_LOGINS } from './test-logins';
 export * from './timesheet-factories';
 export { waitUntil } from './wait-until';
+export { getNaturalId } from '@/store/natural-ids';

@@ -1,13 +1,13 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { randomUUID } from 'node:crypto';
-import { v5 as createUuidV5 } from 'uuid';
 
 import type { ApiClient, ChangeInput } from './api-client';
 import { addDays, type CalendarDate } from '@/domain/dates';
 import type { Entity, RecordFields } from '@/domain/entities';
-import { getAssignmentKey, NATURAL_KEY_NAMESPACE } from '@/domain/natural-keys';
+import { getAssignmentKey } from '@/domain/natural-keys';
 import { createInitialProgress } from '@/domain/progress';
 import type { Activity, Assignment, Project, Step, User, WbsNode } from '@/domain/records';
+import { getNaturalId } from '@/store/natural-ids';
 
 type Overrides<E extends Entity> = Partial<RecordFields<E>>;
 type ProjectReference = Pick<Project, 'id' | 'wbsRootId'>;
@@ -21,10 +21,6 @@ function createSerialNumber(): number {
 
 export function getLocalToday(): CalendarDate {
   return format(new Date(), 'yyyy-MM-dd');
-}
-
-export function getNaturalId(naturalKey: string): string {
-  return createUuidV5(naturalKey, NATURAL_KEY_NAMESPACE);
 }
 
 /** Builds the change that creates a record of any entity. */

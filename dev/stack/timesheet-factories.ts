@@ -1,9 +1,10 @@
 import type { ApiClient } from './api-client';
-import { buildCreation, getNaturalId } from './record-factories';
+import { buildCreation } from './record-factories';
 import type { CalendarDate } from '@/domain/dates';
 import { getTimeEntryKey, getTimesheetKey, ORGANIZATION_ID } from '@/domain/natural-keys';
 import type { TimeEntry, Timesheet } from '@/domain/records';
 import { getPeriod } from '@/domain/timesheets';
+import { getNaturalId } from '@/store/natural-ids';
 
 /** Creates the client's own time entries, each in the timesheet of its day. */
 export async function createTimeEntries(
