@@ -3,7 +3,6 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const MAX_CONNECTION_COUNT = 16;
-const IDLE_CONNECTION_TIMEOUT_MS = 2_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const LOCK_TIMEOUT_MS = 20_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
@@ -17,10 +16,11 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
   const pool = new pg.Pool({
     connectionString,
     max: MAX_CONNECTION_COUNT,
-    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Compiling the pull statement would take far longer than running it.
+    options: '-c jit=off',
     // Queries issued together on one connection take one round trip.
     pipeline: true,
   });

@@ -3,27 +3,28 @@ import { ENTITIES, type Entity, type RecordByEntity } from '../../../domain/enti
 import type { Queryable } from './database';
 import { buildRecordSelectSql } from './table-sql';
 
-export type IdField<E extends Entity> = keyof RecordByEntity[E] & ('id' | `${string}Id`);
+export type LookupField<E extends Entity> = keyof RecordByEntity[E] &
+  ('id' | 'code' | `${string}Id`);
 
 const SELECT_SQL_BY_ENTITY = new Map(
   ENTITIES.map((entity) => [entity, buildRecordSelectSql(entity)]),
 );
 
-/** The records, deleted ones included, whose `field` is one of `ids`. Each id must be a UUID. */
+/** The records, deleted ones included, whose `field` is one of `values`. An id must be a UUID. */
 export async function selectRecords<E extends Entity>(
   database: Queryable,
   entity: E,
-  field: IdField<E>,
-  ids: readonly string[],
+  field: LookupField<E>,
+  values: readonly string[],
 ): Promise<RecordByEntity[E][]> {
-  if (ids.length === 0) {
+  if (values.length === 0) {
     return [];
   }
   const { rows } = await database.$client.query<{ record: RecordByEntity[E] }>({
     name: `select/${entity}/${field}`,
     text: `select row_to_json(record) as record
       from (${SELECT_SQL_BY_ENTITY.get(entity)} where ${toSnakeCase(field)} = any($1)) record`,
-    values: [ids],
+    values: [values],
   });
   return rows.map((row) => row.record);
 }

@@ -48,3 +48,8 @@ export function listChangedFields(record: object, patch: object): string[] {
 export function pickFields(source: object, fields: readonly string[]): FieldValues {
   return Object.fromEntries(Object.entries(source).filter(([field]) => fields.includes(field)));
 }
+
+export function omitSyncFields(record: object): FieldValues {
+  const { id, version, versionId, isDeleted, ...fields }: FieldValues = { ...record };
+  return fields;
+}

@@ -74,7 +74,13 @@ export const activities = pgTable(
     completedAt: isoTimestamp(),
     updatedAt: isoTimestamp().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.projectId), index().on(table.wbsId)],
+  (table) => [
+    index().on(table.sequence),
+    index().on(table.projectId),
+    index().on(table.wbsId),
+    // A B-tree refuses a key longer than about 2,700 bytes.
+    index().using('hash', table.code),
+  ],
 );
 
 export const assignments = pgTable(

@@ -81,7 +81,6 @@ export class Audience {
     readers.includesPlanners = true;
   }
 
-  // Deleting an activity deletes its assignments and relationships, which reset its readers.
   private addResets(entity: Entity, previous: WrittenRecord | null, record: WrittenRecord): void {
     const { resets } = this;
     const hasChanged = (...fields: (keyof WrittenRecord)[]): boolean =>
@@ -94,7 +93,7 @@ export class Audience {
       addIds(resets.activityIds, previous?.predecessorId, previous?.successorId);
       addIds(resets.activityIds, record.predecessorId, record.successorId);
     }
-    if (entity === 'activity' && previous && hasChanged('wbsId')) {
+    if (entity === 'activity' && previous && hasChanged('isDeleted', 'wbsId')) {
       resets.relatedActivityIds.add(record.id);
     }
     if (entity === 'wbsNode' && previous && hasChanged('parentId')) {

@@ -7,7 +7,12 @@ import { insertRows, splitIntoChunks } from '../../db/bulk-insert';
 import type { Queryable } from '../../db/database';
 import { TABLE_BY_ENTITY } from '../../db/record-tables';
 import { history, type FieldValues } from '../../db/schema/sync';
-import { getOwningActivityId, listChangedFields, pickFields } from '../record-fields';
+import {
+  getOwningActivityId,
+  listChangedFields,
+  omitSyncFields,
+  pickFields,
+} from '../record-fields';
 import { Audience } from './audience';
 
 export interface Author {
@@ -49,7 +54,12 @@ export class RecordWriter {
   ): Fields & SyncedRecord {
     const record = { ...fields, id, version: 1, versionId: randomUUID(), isDeleted: false };
     // Copying every imported record into the history would double the cost of an import.
-    this.addHistoryRow(entity, record, null, this.author.userId === null ? {} : fields);
+    this.addHistoryRow(
+      entity,
+      record,
+      null,
+      this.author.userId === null ? {} : omitSyncFields(fields),
+    );
     this.addRow(entity, null, record);
     return record;
   }
@@ -80,6 +90,11 @@ export class RecordWriter {
     const record = { ...current, ...patch };
     this.addRow(entity, current, record);
     return record;
+  }
+
+  /** Stores a record that devices treat as already existing at version 0, such as a timesheet. */
+  createWithoutVersion<E extends Entity>(entity: E, record: RecordByEntity[E]): void {
+    this.addRow(entity, null, record);
   }
 
   /** Sends the buffered writes. The transaction does this itself before it commits. */
