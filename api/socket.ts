@@ -10,9 +10,7 @@ export interface ChangeSocket {
 
 /** `onHint` means "pull now": after an event, and after a connection, which may have missed one. */
 export function createChangeSocket(api: ApiClient, onHint: () => void): ChangeSocket {
-  const { origin, pathname } = new URL(api.serverAddress);
-  const socket = io(origin, {
-    path: `${pathname.replace(/\/$/, '')}/socket.io`,
+  const socket = io(api.serverAddress, {
     auth: { token: api.token },
     transports: ['websocket'],
     reconnectionDelayMax: 60_000,

@@ -4,6 +4,7 @@ import { authText } from './en/auth';
 import { commonText } from './en/common';
 import { demoText } from './en/demo';
 import { documentsText } from './en/documents';
+import { fieldsText } from './en/fields';
 import { mapText } from './en/map';
 import { mediaText } from './en/media';
 import { plannerText } from './en/planner';
@@ -21,6 +22,7 @@ export const text = {
   common: commonText,
   demo: demoText,
   documents: documentsText,
+  fields: fieldsText,
   map: mapText,
   media: mediaText,
   planner: plannerText,

@@ -59,6 +59,11 @@ export interface HapticsService {
   playConfirmation(): void;
 }
 
+export interface AppearanceService {
+  /** Sets the scheme of native controls, such as the keyboard and pickers; null follows the system. */
+  setColorScheme(scheme: 'light' | 'dark' | null): void;
+}
+
 export interface CoreServices {
   sqlite: SqliteService;
   /** Device-only storage: a backup does not carry its values to another phone. */
@@ -70,4 +75,5 @@ export interface CoreServices {
   appState: AppStateService;
   linkOpener: LinkOpener;
   haptics: HapticsService;
+  appearance: AppearanceService;
 }

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { eq } from 'drizzle-orm';
 
 import { createApiClient, type ApiClient } from '@/api/client';
 import type { CoreServices, Unsubscribe } from '@/services/core-services';
+import { toCalendarDate } from '@/utils/format-date';
 
 import { getDeviceId, getStorageKey, type Account } from './auth/account';
 import { DEMO_USER_ID, seedDemoRecords } from './auth/demo-records';
@@ -53,7 +53,7 @@ async function createStoreContext(
     throw new Error(`The database has no user with id ${userId}`);
   }
   const date = new Date();
-  const today = format(date, 'yyyy-MM-dd');
+  const today = toCalendarDate(date);
   return { ...row, database, isDemo, today, now: date.toISOString(), createId };
 }
 

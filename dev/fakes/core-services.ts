@@ -85,5 +85,6 @@ export function createFakeCoreServices(): FakeCoreServices {
       },
     },
     haptics: { playConfirmation: () => undefined },
+    appearance: { setColorScheme: () => undefined },
   };
 }

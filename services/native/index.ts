@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/services';
 
 import { nativeAppState } from './app-state';
+import { nativeAppearance } from './appearance';
 import { nativeAuthSession } from './auth-session';
 import { nativeCrypto } from './crypto';
 import { nativeHaptics } from './haptics';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     appState: nativeAppState,
     linkOpener: nativeLinkOpener,
     haptics: nativeHaptics,
+    appearance: nativeAppearance,
     ...createNativeMediaServices(),
   };
 }

@@ -1,5 +1,5 @@
 import type { Entity } from '@/domain/entities';
-import { normalizeSearchText } from '@/utils/search-text';
+import { normalizeSearchText } from '@/utils/normalize-search-text';
 
 import { isInList, replaceRows } from './bulk-statements';
 import type { Database } from './local-database';

@@ -265,5 +265,8 @@ export const timeEntries = sqliteTable(
     day: text().notNull(),
     hours: real().notNull(),
   },
-  (table) => [index('timeEntries_timesheetId').on(table.timesheetId)],
+  (table) => [
+    index('timeEntries_timesheetId').on(table.timesheetId),
+    index('timeEntries_resourceId').on(table.resourceId, table.day),
+  ],
 );
