@@ -1,10 +1,14 @@
+import { createAttachmentRoutes } from './attachments/routes';
 import { createAppSignInRoutes } from './auth/app-sign-in-routes';
 import { createPlannerSessionRoutes } from './auth/planner-session';
 import { createTokenRoutes } from './auth/token-routes';
 import type { Dependencies } from './dependencies';
+import { createGeocodingRoutes } from './geocoding/routes';
 import { createHealthRoutes } from './http/health-routes';
 import type { Router } from './http/router';
 import { createPageRoutes } from './pages/routes';
+import { createHistoryRoutes } from './sync/history/routes';
+import { createSyncRoutes } from './sync/routes';
 import { createUserRoutes } from './users/routes';
 
 /** Each router declares its full paths. */
@@ -14,6 +18,10 @@ export const ROUTER_FACTORIES: ((dependencies: Dependencies) => Router)[] = [
   createAppSignInRoutes,
   createTokenRoutes,
   createUserRoutes,
+  createSyncRoutes,
+  createHistoryRoutes,
+  createGeocodingRoutes,
+  createAttachmentRoutes,
   // Its middleware protects the routers after it that serve /planner.
   createPlannerSessionRoutes,
 ];

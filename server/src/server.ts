@@ -6,6 +6,7 @@ import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import { migrateDatabase } from './db/migrate';
 import type { Dependencies } from './dependencies';
+import { runGeocodingWorker } from './geocoding/worker';
 import { getListeningPort } from './http/listening-port';
 
 /** Longer than common proxies' idle timeout, so that a proxy never reuses a closing connection. */
@@ -30,7 +31,7 @@ async function drainConnections(httpServer: Server, close: () => Promise<void>):
   }
 }
 
-/** Migrates the database, then serves HTTP and sockets. */
+/** Migrates the database, then serves HTTP and sockets and starts geocoding. */
 export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
   const { config, database, events, mailer } = dependencies;
   await mkdir(config.mediaDirectory, { recursive: true });
@@ -43,9 +44,16 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
   events.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
 
+  const geocodingController = new AbortController();
+  const geocodingPromise = config.geocoderUrl
+    ? runGeocodingWorker(dependencies, config.geocoderUrl, geocodingController.signal)
+    : undefined;
+
   return {
     port: getListeningPort(httpServer),
     async stop() {
+      geocodingController.abort();
+      await geocodingPromise;
       await drainConnections(httpServer, events.close);
       await mailer.close();
       await database.$client.end();

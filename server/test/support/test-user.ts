@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { User } from '../../../domain/records';
 import { APP_SESSION_SECONDS, createSessionStore } from '../../src/auth/sessions';
 import {
   runWriteTransaction,
@@ -24,4 +25,10 @@ export async function createUserWithToken(
   );
   const sessions = createSessionStore(dependencies.database);
   return { user, token: await sessions.createToken(user.id, APP_SESSION_SECONDS) };
+}
+
+export function updateUser(dependencies: WriteDependencies, user: User, patch: Partial<User>) {
+  return runWriteTransaction(dependencies, SYSTEM_AUTHOR, (writer) =>
+    writer.update('user', user, patch),
+  );
 }
