@@ -19,3 +19,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// The whole app runs against real SQLite and HTTP, whose results arrive at any time, as on a phone.
+// Tests wait for what appears on screen, so React need not expect each update inside `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
