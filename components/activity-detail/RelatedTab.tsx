@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+
+import {
+  ActivityStatusTag,
+  Card,
+  EmptyState,
+  Icon,
+  Row,
+  SectionHeader,
+  Stack,
+  Tag,
+  Text,
+} from '@/components/ui';
+import type { Relationship } from '@/domain/records';
+import { text } from '@/locales';
+import type { RelatedActivity } from '@/store/queries/activity-children';
+import type { ActivityDetail } from '@/store/queries/activity-detail';
+import { formatDateRange } from '@/utils/format-date';
+import { formatHours } from '@/utils/format-number';
+import { joinDetails } from '@/utils/format-text';
+
+const relatedText = text.activityDetail.related;
+
+/** `Finish to start · 16 h lag`. Schedulers call a negative lag a lead. */
+function formatRelationship({ type, lagHours }: Relationship): string {
+  const formatLag = lagHours < 0 ? relatedText.lead : relatedText.lag;
+  return joinDetails(
+    relatedText.types[type],
+    lagHours !== 0 && formatLag(formatHours(Math.abs(lagHours))),
+  );
+}
+
+interface RelatedSectionProps {
+  title: string;
+  rows: RelatedActivity[];
+  onOpenActivity: (activityId: string) => void;
+}
+
+function RelatedSection({ title, rows, onOpenActivity }: RelatedSectionProps): ReactElement | null {
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={title} count={rows.length} />
+      {rows.map(({ relationship, activity, wbsName }) => (
+        <Card key={relationship.id} onPress={() => onOpenActivity(activity.id)}>
+          <Row>
+            <Stack isFlexible>
+              <Stack gap="none">
+                <Text variant="cardTitle">{activity.name}</Text>
+                <Text variant="caption">
+                  {joinDetails(
+                    activity.code,
+                    wbsName,
+                    formatDateRange(activity.plannedStart, activity.plannedFinish),
+                  )}
+                </Text>
+              </Stack>
+              <Row isWrapping>
+                <ActivityStatusTag status={activity.status} />
+                <Tag tone="info" icon="link-outline" label={formatRelationship(relationship)} />
+              </Row>
+            </Stack>
+            <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
+          </Row>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+interface RelatedTabProps {
+  detail: ActivityDetail;
+  onOpenActivity: (activityId: string) => void;
+}
+
+export function RelatedTab({ detail, onOpenActivity }: RelatedTabProps): ReactElement {
+  const { predecessors, successors } = detail;
+  if (predecessors.length === 0 && successors.length === 0) {
+    return (
+      <EmptyState
+        icon="git-branch-outline"
+        title={relatedText.emptyTitle}
+        message={relatedText.emptyMessage}
+      />
+    );
+  }
+  return (
+    <>
+      <RelatedSection
+        title={relatedText.predecessors}
+        rows={predecessors}
+        onOpenActivity={onOpenActivity}
+      />
+      <RelatedSection
+        title={relatedText.successors}
+        rows={successors}
+        onOpenActivity={onOpenActivity}
+      />
+      {!detail.hasFullAccess && <Text variant="caption">{relatedText.partial}</Text>}
+    </>
+  );
+}
