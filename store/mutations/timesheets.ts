@@ -1,3 +1,5 @@
+import { and, eq } from 'drizzle-orm';
+
 import type { CalendarDate } from '@/domain/dates';
 import type { RecordFields } from '@/domain/entities';
 import { isPlanner, PLANNER_ONLY } from '@/domain/permissions';
@@ -9,6 +11,7 @@ import {
 } from '@/domain/timesheets';
 import { isInList } from '@/store/database/bulk-statements';
 import { timeEntries, timesheets } from '@/store/database/schema/records';
+import { pendingChanges } from '@/store/database/schema/sync';
 import { getTimesheet, listTimeEntries } from '@/store/queries/timesheet-records';
 import type { StoreContext } from '@/store/store-context';
 
@@ -23,6 +26,11 @@ export interface SubmitInput {
 
 /** A timesheet at the version that the planner saw. Any timesheet row can be passed as one. */
 export type ReviewedTimesheet = EditBase & { id: string };
+
+export interface RejectInput {
+  timesheet: ReviewedTimesheet;
+  comment: string;
+}
 
 type Review = { state: 'approved' } | { state: 'rejected'; reviewerComment: string };
 
@@ -42,6 +50,10 @@ export async function submitTimesheet(context: StoreContext, input: SubmitInput)
     dueDate,
     submittedAt: context.now,
   };
+  // Submitting again is the retry of a refused submit.
+  await context.database
+    .delete(pendingChanges)
+    .where(and(eq(pendingChanges.entityId, id), eq(pendingChanges.state, 'rejected')));
   await saveEdits(context, [{ entity: 'timesheet', id, patch, isWholeRecord: true }]);
 }
 
@@ -87,10 +99,7 @@ export function approveTimesheets(
 }
 
 /** Returns a submitted or approved timesheet to its owner for correction. */
-export function rejectTimesheet(
-  context: StoreContext,
-  input: { timesheet: ReviewedTimesheet; comment: string },
-): Promise<void> {
+export function rejectTimesheet(context: StoreContext, input: RejectInput): Promise<void> {
   return reviewTimesheets(context, [input.timesheet], {
     state: 'rejected',
     reviewerComment: input.comment.trim(),

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text, Touchable } from '@/components/ui';
+import { MAIN_ACTION_SIZE, RADIUS, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { text } from '@/locales';
+import { formatDateWithWeekday } from '@/utils/format-date';
+import { formatNumber } from '@/utils/format-number';
+import type { HoursCell } from '@/utils/hours-drafts';
+
+const EMPTY_CELL_TEXT = '–';
+
+interface GridCellProps {
+  cell: HoursCell;
+  activityLabel: string;
+  isSelected: boolean;
+  /** Absent in a read-only grid. */
+  onPress?: () => void;
+}
+
+function getCellColors(cell: HoursCell): { fill: ColorName; content: ColorName } {
+  if (cell.violation) {
+    return { fill: 'errorContainer', content: 'error' };
+  }
+  return cell.hours > 0
+    ? { fill: 'warningContainer', content: 'onSurface' }
+    : { fill: 'surfaceVariant', content: 'onSurfaceVariant' };
+}
+
+export function GridCell({
+  cell,
+  activityLabel,
+  isSelected,
+  onPress,
+}: GridCellProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, content } = getCellColors(cell);
+  const isEmpty = cell.hours === 0 && !cell.violation;
+  const valueText = cell.violation ? cell.text.trim() : formatNumber(cell.hours);
+  const hoursText = `${valueText} ${text.common.hourUnit}`;
+  const label = text.timesheets.grid.cell(
+    activityLabel,
+    formatDateWithWeekday(cell.day),
+    hoursText,
+  );
+  const boxColors = {
+    backgroundColor: colors[fill],
+    borderColor: colors[isSelected || cell.violation ? content : fill],
+    borderWidth: isSelected ? 2 : 1,
+  };
+  const box = (
+    <View style={[styles.box, boxColors]}>
+      <Text variant={isEmpty ? 'caption' : 'label'} color={content} numberOfLines={1}>
+        {isEmpty ? EMPTY_CELL_TEXT : valueText}
+      </Text>
+    </View>
+  );
+  return onPress ? (
+    <Touchable
+      aria-label={cell.violation ? `${label}. ${cell.violation.message}` : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      {box}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={styles.cell}>
+      {box}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The gap between cells is padding, so that it belongs to the touch target.
+  cell: { flex: 1, padding: 2 },
+  box: {
+    minHeight: MAIN_ACTION_SIZE - 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+});
