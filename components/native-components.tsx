@@ -1,7 +1,9 @@
-import { type ComponentType, createContext, useContext } from 'react';
+import { type ComponentType, createContext } from 'react';
 
+import type { MapSurfaceProps } from '@/components/map/map-surface';
 import type { MediaComponents } from '@/components/media/media-components';
 import type { CalendarDate } from '@/domain/dates';
+import { useRequiredContext } from '@/hooks/use-required-context';
 
 /** The picker is open while it is mounted. */
 export interface DatePickerProps {
@@ -16,14 +18,12 @@ export interface DatePickerProps {
 /** Components with native code. An entry point passes an implementation of each to the app. */
 export interface NativeComponents extends MediaComponents {
   DatePicker: ComponentType<DatePickerProps>;
+  /** A map with tiles; null on Android without a Google Maps key. */
+  Map: ComponentType<MapSurfaceProps> | null;
 }
 
 export const NativeComponentsContext = createContext<NativeComponents | null>(null);
 
 export function useNativeComponents(): NativeComponents {
-  const components = useContext(NativeComponentsContext);
-  if (!components) {
-    throw new Error('useNativeComponents requires a NativeComponentsContext ancestor.');
-  }
-  return components;
+  return useRequiredContext(NativeComponentsContext, 'NativeComponentsContext');
 }

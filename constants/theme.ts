@@ -132,6 +132,7 @@ export const MAIN_ACTION_SIZE = 48;
 export const SHADOWS = {
   card: '0 2px 10px rgba(18, 19, 23, 0.05)',
   floating: '0 4px 20px rgba(18, 19, 23, 0.16)',
+  pin: '0 1px 4px rgba(18, 19, 23, 0.3)',
 } as const;
 
 const LIGHT = 'Manrope_300Light';

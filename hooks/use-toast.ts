@@ -1,5 +1,7 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+
+import { useRequiredContext } from './use-required-context';
 
 export interface Toast {
   message: string;
@@ -13,9 +15,5 @@ export const ShowToastContext = createContext<ShowToast | null>(null);
 
 /** Returns a stable function that shows a toast in place of the current one. */
 export function useToast(): ShowToast {
-  const showToast = useContext(ShowToastContext);
-  if (!showToast) {
-    throw new Error('useToast requires a ToastProvider ancestor.');
-  }
-  return showToast;
+  return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }

@@ -16,13 +16,14 @@ export const ACTIVITY_STATUS_APPEARANCE: Record<ActivityStatus, { tone: Tone; ic
 interface ActivityStatusTagProps {
   status: ActivityStatus;
   isPlain?: boolean;
+  hasMenu?: boolean;
 }
 
-export function ActivityStatusTag({ status, isPlain }: ActivityStatusTagProps): ReactElement {
+export function ActivityStatusTag({ status, ...props }: ActivityStatusTagProps): ReactElement {
   return (
     <Tag
       label={text.common.activityStatus[status]}
-      isPlain={isPlain}
+      {...props}
       {...ACTIVITY_STATUS_APPEARANCE[status]}
     />
   );

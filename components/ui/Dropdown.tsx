@@ -7,6 +7,33 @@ import { Chip } from './Chip';
 import { type DropdownOption, DropdownSheet } from './DropdownSheet';
 import { type FieldProps, PickerTrigger } from './Field';
 
+interface DropdownChipProps {
+  label: string;
+  valueText: string | undefined;
+  onPress: () => void;
+  onClear?: () => void;
+}
+
+/** The chip trigger, which shows its label until it has a value. */
+export function DropdownChip({
+  label,
+  valueText,
+  onPress,
+  onClear,
+}: DropdownChipProps): ReactElement {
+  return (
+    <Chip
+      hasMenu
+      label={valueText ?? label}
+      aria-label={valueText === undefined ? label : text.common.labelValue(label, valueText)}
+      isSelected={valueText !== undefined}
+      onPress={onPress}
+      onClear={onClear}
+      clearLabel={text.common.clearField(label)}
+    />
+  );
+}
+
 interface DropdownProps<Value extends string | number> extends FieldProps {
   variant?: 'field' | 'row' | 'chip';
   options: readonly DropdownOption<Value>[];
@@ -40,15 +67,7 @@ export function Dropdown<Value extends string | number>({
   return (
     <>
       {variant === 'chip' ? (
-        <Chip
-          hasMenu
-          label={valueText ?? label}
-          aria-label={valueText === undefined ? label : text.common.labelValue(label, valueText)}
-          isSelected={value !== null}
-          onPress={openSheet}
-          onClear={onClear}
-          clearLabel={text.common.clearField(label)}
-        />
+        <DropdownChip label={label} valueText={valueText} onPress={openSheet} onClear={onClear} />
       ) : (
         <PickerTrigger
           {...fieldProps}

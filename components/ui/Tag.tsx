@@ -13,10 +13,19 @@ interface TagProps {
   icon?: IconName;
   /** Uses the card color as its fill, for a tag on the screen's background. */
   isPlain?: boolean;
+  /** Shows a chevron: the control around the tag opens a menu. */
+  hasMenu?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Tag({ label, tone = 'neutral', icon, isPlain, style }: TagProps): ReactElement {
+export function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  isPlain,
+  hasMenu,
+  style,
+}: TagProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isPlain ? colors.surface : colors[`${tone}Container`];
   return (
@@ -25,6 +34,7 @@ export function Tag({ label, tone = 'neutral', icon, isPlain, style }: TagProps)
       <Text variant="small" color={tone} style={styles.label}>
         {label}
       </Text>
+      {hasMenu && <Icon name="chevron-down" size={12} color={tone} />}
     </View>
   );
 }

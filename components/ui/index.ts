@@ -6,7 +6,7 @@ export { Chip } from './Chip';
 export { ChoiceRow } from './ChoiceRow';
 export { ConfirmSheet, DiscardSheet } from './ConfirmSheet';
 export { DateField } from './DateField';
-export { Dropdown } from './Dropdown';
+export { Dropdown, DropdownChip } from './Dropdown';
 export { type DropdownOption, DropdownSheet } from './DropdownSheet';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FieldError } from './Field';
