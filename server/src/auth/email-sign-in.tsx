@@ -10,7 +10,12 @@ import { renderSignInCodeMail } from '../mail/sign-in-code-mail';
 import { CodePage, EmailPage, signInErrors } from '../pages/sign-in-pages';
 import { findUserByEmail } from '../users/queries';
 import { createSignInRateLimiter } from './rate-limits';
-import { CODE_LENGTH, createSignInRequest, findRequestEmail, redeemCode } from './sign-in-requests';
+import {
+  CODE_LENGTH,
+  createSignInRequest,
+  findSignInRequest,
+  redeemCode,
+} from './sign-in-requests';
 
 const REQUEST_ID_PARAMETER = 'request';
 
@@ -117,12 +122,15 @@ export function addEmailSignIn(router: Router, dependencies: Dependencies, flow:
   router.post(flow.path, limitBody(SMALL_BODY_BYTES), requestCode);
   router.on(['GET', 'POST'], codePath, limitBody(SMALL_BODY_BYTES), async (context) => {
     const requestId = context.req.query(REQUEST_ID_PARAMETER) ?? '';
-    const email = await findRequestEmail(database, requestId);
-    if (!email) {
-      return showEmailPage(context, 400, { error: signInErrors.expiredCode });
+    const request = await findSignInRequest(database, requestId);
+    if (!request?.isOpen) {
+      return showEmailPage(context, 400, {
+        email: request?.email,
+        error: signInErrors.expiredCode,
+      });
     }
     return context.req.method === 'POST'
-      ? submitCode(context, requestId, email)
-      : showCodePage(context, 200, { email });
+      ? submitCode(context, requestId, request.email)
+      : showCodePage(context, 200, { email: request.email });
   });
 }

@@ -42,7 +42,9 @@ export function createPlannerSessionRoutes(dependencies: Dependencies): Router {
   const { config, logger, sessions } = dependencies;
   const router = createRouter();
 
-  router.onError(createPageErrorHandler(logger));
+  router.onError(
+    createPageErrorHandler(logger, { href: PLANNER_SIGN_IN_PATH, label: 'Back to sign-in' }),
+  );
   router.use(`${PLANNER_PATH}/*`, setPageHeaders(), csrf({ origin: config.publicUrl }));
 
   addEmailSignIn(router, dependencies, {

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { signInRequests } from '../db/schema/auth';
@@ -10,19 +10,16 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPT_COUNT = 5;
 
+/** Until then, the form for a new code can offer an expired request's address. */
+const RETENTION_SECONDS = 60 * 60;
+
+const isOpen = sql<boolean>`${signInRequests.expiresAt} > now() and ${signInRequests.attemptCount} < ${MAX_CODE_ATTEMPT_COUNT}`;
+
 export type CodeResult = 'accepted' | 'incorrect' | 'expired';
 
 /** The request id salts the hash; a short code's own hash could be reversed by enumeration. */
 function hashCode(requestId: string, code: string): string {
   return hashSecret(`${requestId}:${code}`);
-}
-
-function matchOpenRequest(requestId: string): SQL | undefined {
-  return and(
-    eq(signInRequests.idHash, hashSecret(requestId)),
-    gt(signInRequests.expiresAt, sql`now()`),
-    lt(signInRequests.attemptCount, MAX_CODE_ATTEMPT_COUNT),
-  );
 }
 
 /** The browser gets `requestId` and the mailbox gets `code`; signing in takes both. */
@@ -32,7 +29,9 @@ export async function createSignInRequest(
 ): Promise<{ requestId: string; code: string }> {
   const requestId = generateSecret();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await database.delete(signInRequests).where(lt(signInRequests.expiresAt, sql`now()`));
+  await database
+    .delete(signInRequests)
+    .where(lt(signInRequests.expiresAt, getTimeFromNow(-RETENTION_SECONDS)));
   await database.insert(signInRequests).values({
     idHash: hashSecret(requestId),
     email,
@@ -42,16 +41,16 @@ export async function createSignInRequest(
   return { requestId, code };
 }
 
-/** Returns null once the request has expired, been used or run out of attempts. */
-export async function findRequestEmail(
+/** A request is open until it expires, is used or runs out of attempts. */
+export async function findSignInRequest(
   database: Database,
   requestId: string,
-): Promise<string | null> {
+): Promise<{ email: string; isOpen: boolean } | null> {
   const [request] = await database
-    .select({ email: signInRequests.email })
+    .select({ email: signInRequests.email, isOpen })
     .from(signInRequests)
-    .where(matchOpenRequest(requestId));
-  return request?.email ?? null;
+    .where(eq(signInRequests.idHash, hashSecret(requestId)));
+  return request ?? null;
 }
 
 /** One statement counts the attempt and closes the request, so concurrent attempts gain nothing. */
@@ -66,7 +65,7 @@ export async function redeemCode(
     .set({
       attemptCount: sql`case when ${isCorrect} then ${MAX_CODE_ATTEMPT_COUNT} else ${signInRequests.attemptCount} + 1 end`,
     })
-    .where(matchOpenRequest(requestId))
+    .where(and(eq(signInRequests.idHash, hashSecret(requestId)), isOpen))
     .returning({ isCorrect, attemptCount: signInRequests.attemptCount });
   if (request?.isCorrect) {
     return 'accepted';

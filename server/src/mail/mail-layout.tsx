@@ -28,6 +28,9 @@ function renderHtml(content: MailContent): string {
   );
   const document = (
     <html lang="en">
+      <head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
       <body
         style={`margin:0;padding:24px 16px;background:#F4F4F6;color:#1B1B1F;font:15px/21px ${FONT_FAMILY}`}
       >

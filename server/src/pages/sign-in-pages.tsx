@@ -19,7 +19,7 @@ export const signInErrors = {
     `Too many codes were requested. Try again ${formatWait(waitSeconds)}.`,
   mailUnavailable: 'The server cannot send e-mail right now. Try again in a few minutes.',
   codeLength: `Enter the ${CODE_LENGTH} digits from the e-mail.`,
-  incorrectCode: 'That code is not right. Check the newest e-mail and try again.',
+  incorrectCode: 'That code is not right. Check the newest message and try again.',
   expiredCode: 'That code no longer works. Send a new one.',
   plannerOnly: 'Your account is not a planner’s. Use the Workface app to see your activities.',
 };
