@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 
+import { CompletedScopeControl } from '@/components/settings/CompletedScopeControl';
 import { HeaderActions } from '@/components/shell/HeaderActions';
-import { Card, Figure, FigureRow, PageHeader, SearchField, Stack, Tabs } from '@/components/ui';
+import {
+  Card,
+  Figure,
+  FigureRow,
+  PageHeader,
+  SearchField,
+  Stack,
+  Tabs,
+  Text,
+} from '@/components/ui';
 import { ACTIVITY_VIEWS } from '@/domain/activity-filters';
 import { useActivityFilters } from '@/hooks/use-activity-filters';
 import { text } from '@/locales';
 import type { ActivityCounts } from '@/store/queries/activity-list';
 
-import { CompletedScopeControl } from './CompletedScopeControl';
 import { FilterBar } from './FilterBar';
 
 /** Shows only the title while `counts` is undefined: there is nothing to search or filter. */
@@ -51,6 +60,7 @@ export function ActivityListHeader({
           <FilterBar />
           {view === 'completed' && (
             <Card>
+              <Text variant="bodyMedium">{text.activities.completedScope}</Text>
               <CompletedScopeControl />
             </Card>
           )}

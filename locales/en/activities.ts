@@ -1,5 +1,3 @@
-import { formatNumber } from '@/utils/format-number';
-
 export const activitiesText = {
   title: 'Activities',
   searchPlaceholder: 'Search name, ID or WBS',
@@ -12,7 +10,7 @@ export const activitiesText = {
     next7Days: 'Next 7 days',
     next30Days: 'Next 30 days',
     later: 'Later',
-    lookAhead: 'This week and the next two',
+    lookAhead: 'Look-ahead',
     finishedToday: 'Today',
     finishedLast7Days: 'Last 7 days',
     finishedEarlier: 'Earlier',
@@ -37,8 +35,6 @@ export const activitiesText = {
   archived: 'Archived',
   clearFilters: 'Clear filters',
   completedScope: 'Show all completed in the last',
-  dayCount: (dayCount: number): string => `${formatNumber(dayCount)} days`,
-  today: 'Today',
   milestone: 'Milestone',
   overdue: 'Overdue',
   notSynced: 'Not synced yet',

@@ -9,8 +9,8 @@ import { isPlanner } from '@/domain/permissions';
 import { text } from '@/locales';
 import { activities, projects, resources, wbsNodes } from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
-import { groupBy } from '@/utils/collections';
 import { joinDetails } from '@/utils/format-text';
+import { flattenWbsTree } from '@/utils/wbs-tree';
 
 import { matchesFilters } from './activity-conditions';
 
@@ -59,30 +59,25 @@ const listWbsOptions: OptionQuery = async ({ database }, isListed) => {
     .select({
       id: wbsNodes.id,
       parentId: wbsNodes.parentId,
+      seq: wbsNodes.seq,
       code: wbsNodes.code,
       name: wbsNodes.name,
     })
     .from(wbsNodes)
-    .where(eq(wbsNodes.isDeleted, false))
-    .orderBy(wbsNodes.seq, wbsNodes.code);
-  const nodesByParentId = groupBy(nodes, (node) => node.parentId);
-
-  function listChildOptions(
-    parent: { id: string; name: string } | null,
-    depth: number,
-  ): FilterOption[] {
-    return (nodesByParentId.get(parent?.id ?? null) ?? []).flatMap((node) => {
-      const descendants = listChildOptions(node, depth + 1);
-      const option = {
-        value: node.id,
-        label: node.name,
-        description: joinDetails(node.code, parent?.name),
-        depth,
-      };
-      return usedIds.has(node.id) || descendants.length > 0 ? [option, ...descendants] : [];
-    });
+    .where(eq(wbsNodes.isDeleted, false));
+  const nodesById = new Map<string | null, (typeof nodes)[number]>(
+    nodes.map((node) => [node.id, node]),
+  );
+  // Iterating a Set also visits the ids added meanwhile, so this reaches every ancestor.
+  for (const id of usedIds) {
+    usedIds.add(nodesById.get(id)?.parentId ?? id);
   }
-  return listChildOptions(null, 0);
+  return flattenWbsTree(nodes.filter((node) => usedIds.has(node.id))).map((node) => ({
+    value: node.id,
+    label: node.name,
+    description: joinDetails(node.code, nodesById.get(node.parentId)?.name),
+    depth: node.depth,
+  }));
 };
 
 const listLocationOptions: OptionQuery = async ({ database }, isListed) => {
