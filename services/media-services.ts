@@ -52,6 +52,8 @@ export interface FileService {
   /** Null when the file does not exist. */
   getUri(path: string): Promise<string | null>;
   importFile(sourceUri: string, path: string): Promise<void>;
+  /** The names of its subdirectories; empty when the directory does not exist. */
+  listDirectory(path: string): Promise<string[]>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
   /** Resolves for every HTTP status; rejects on a network failure or an abort. */

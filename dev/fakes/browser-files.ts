@@ -5,6 +5,8 @@ import type {
   UploadRequest,
 } from '@/services/media-services';
 
+import { listChildNames } from './file-paths';
+
 const CACHE_NAME = 'document-directory';
 
 export async function fetchBlob({ url, headers }: DownloadRequest): Promise<Blob> {
@@ -70,6 +72,14 @@ export function createBrowserFiles(): FileService {
 
     importFile: async (sourceUri, path) =>
       writeBlob(path, await fetchBlob({ url: sourceUri, headers: {} })),
+
+    async listDirectory(path) {
+      const keys = await (await caches.open(CACHE_NAME)).keys();
+      return listChildNames(
+        keys.map((key) => key.url),
+        getCacheKey(path),
+      );
+    },
 
     async deleteDirectory(path) {
       const cache = await caches.open(CACHE_NAME);

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { FileService, UploadRequest } from '@/services/media-services';
 
+import { listChildNames } from './file-paths';
+
 const CACHE_DIRECTORY_URI = 'file:///cache/';
 
 export interface FakeFiles extends FileService {
@@ -63,6 +65,8 @@ export function createFakeFiles(): FakeFiles {
     async importFile(sourceUri, path) {
       storedFiles.set(path, readUri(sourceUri));
     },
+
+    listDirectory: async (path) => listChildNames([...storedFiles.keys()], path),
 
     async deleteDirectory(path) {
       for (const storedPath of storedFiles.keys()) {

@@ -40,6 +40,11 @@ export function createNativeFiles(): FileService {
       await new File(sourceUri).copy(destination, { overwrite: true });
     },
 
+    async listDirectory(path) {
+      const directory = new Directory(Paths.document, path);
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+
     async deleteDirectory(path) {
       const directory = new Directory(Paths.document, path);
       if (directory.exists) {
