@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { addImportCommands } from './import/commands';
 import { getSafeErrorMessage } from './logger';
 import { addUserCommands } from './users/commands';
 
@@ -20,6 +21,7 @@ process.chdir(process.env.INIT_CWD ?? '.');
 
 const program = new Command('workface').description('Administer a Workface server');
 addUserCommands(program);
+addImportCommands(program);
 
 try {
   await program.parseAsync();

@@ -4,9 +4,9 @@ import { createServer, type Server } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 
 import { createApp } from './app';
+import { startBackgroundTasks } from './background-tasks';
 import { migrateDatabase } from './db/migrate';
 import type { Dependencies } from './dependencies';
-import { runGeocodingWorker } from './geocoding/worker';
 import { getListeningPort } from './http/listening-port';
 
 /** Longer than common proxies' idle timeout, so that a proxy never reuses a closing connection. */
@@ -31,7 +31,7 @@ async function drainConnections(httpServer: Server, close: () => Promise<void>):
   }
 }
 
-/** Migrates the database, then serves HTTP and sockets and starts geocoding. */
+/** Migrates the database, then serves HTTP and sockets and runs the background tasks. */
 export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
   const { config, database, events, mailer } = dependencies;
   await mkdir(config.mediaDirectory, { recursive: true });
@@ -43,17 +43,12 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
   );
   events.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
-
-  const geocodingController = new AbortController();
-  const geocodingPromise = config.geocoderUrl
-    ? runGeocodingWorker(dependencies, config.geocoderUrl, geocodingController.signal)
-    : undefined;
+  const stopBackgroundTasks = startBackgroundTasks(dependencies);
 
   return {
     port: getListeningPort(httpServer),
     async stop() {
-      geocodingController.abort();
-      await geocodingPromise;
+      await stopBackgroundTasks();
       await drainConnections(httpServer, events.close);
       await mailer.close();
       await database.$client.end();

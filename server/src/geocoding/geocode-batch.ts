@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { GEOCODING_LOCK_KEY } from '../db/advisory-locks';
 import { wrapConnection, type Database, type Queryable } from '../db/database';
 import type { Dependencies } from '../dependencies';
@@ -15,7 +13,6 @@ import {
 import { searchAddress, type Coordinates } from './nominatim';
 import { saveCoordinates } from './save-coordinates';
 
-const POLL_INTERVAL_MS = 1000;
 const LOOKUPS_PER_BATCH = 25;
 
 /** Skips `action` while another process holds the lock. A dropped connection releases it. */
@@ -40,8 +37,8 @@ async function runWithGeocodingLock(
   client.release();
 }
 
-/** Gives coordinates to activities that have only an address, until `signal` aborts. */
-export async function runGeocodingWorker(
+/** Looks up the next due addresses, and gives coordinates to the activities that have them. */
+export async function geocodeNextBatch(
   dependencies: Dependencies,
   geocoderUrl: string,
   signal: AbortSignal,
@@ -78,13 +75,5 @@ export async function runGeocodingWorker(
     }
   }
 
-  while (!signal.aborted) {
-    try {
-      await runWithGeocodingLock(database, processBatch);
-    } catch (error) {
-      logger.error({ err: error }, 'Geocoding failed');
-    }
-    // The timer rejects only when `signal` aborts, which ends the loop.
-    await sleep(POLL_INTERVAL_MS, undefined, { signal }).catch(() => {});
-  }
+  await runWithGeocodingLock(database, processBatch);
 }
