@@ -1,11 +1,14 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useMediaCleanup } from './use-media-background-tasks';
 import { useSessionManager } from './use-session-manager';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const manager = useSessionManager();
+  const cleanup = useMediaCleanup();
   return useMutation({
     async mutationFn() {
+      await cleanup.prepareSignOut();
       await manager.signOut();
     },
   });
@@ -13,9 +16,16 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
 
 export function useExitDemo(): UseMutationResult<void, Error, 'keep' | 'wipe'> {
   const manager = useSessionManager();
+  const cleanup = useMediaCleanup();
   return useMutation({
     async mutationFn(choice: 'keep' | 'wipe') {
-      await (choice === 'wipe' ? manager.wipeDemo() : manager.signOut());
+      if (choice === 'wipe') {
+        await cleanup.wipeDemo();
+        await manager.wipeDemo();
+      } else {
+        await cleanup.prepareSignOut();
+        await manager.signOut();
+      }
     },
   });
 }

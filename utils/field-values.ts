@@ -24,7 +24,6 @@ const HOURS_FIELDS = [
   'lagHours',
   'originalDurationHours',
   'remainingHours',
-  'remainingUnits',
 ];
 const A_SUNDAY = '2023-01-01';
 
@@ -60,6 +59,9 @@ function formatTextField(field: string, value: string, namesById: NamesById): st
   }
   if (ENUM_FIELDS.includes(field)) {
     return text.fields.enumValues[value] ?? value;
+  }
+  if (field === 'value' && (value === 'true' || value === 'false')) {
+    return formatFieldValue(field, value === 'true');
   }
   if (field.endsWith('Time')) {
     return formatTimeOfDay(value);

@@ -7,6 +7,7 @@ import { renderPlannerScreens } from '@/app/planner/routes';
 import { renderReminderScreens } from '@/app/reminders/routes';
 import { renderTimesheetScreens } from '@/app/timesheets/routes';
 import { isPlanner } from '@/domain/permissions';
+import { useMediaBackgroundTasks } from '@/hooks/use-media-background-tasks';
 import { useProfile } from '@/hooks/use-profile';
 import { useReduceMotion } from '@/hooks/use-reduce-motion';
 import { useTheme } from '@/hooks/use-theme';
@@ -17,6 +18,7 @@ import { TabNavigator } from './TabNavigator';
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const { user } = useProfile();
+  useMediaBackgroundTasks();
   const animation = useReduceMotion() ? 'none' : 'default';
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };

@@ -22,6 +22,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useProfile } from '@/hooks/use-profile';
+import { useReminderCount } from '@/hooks/use-reminders';
 import { useSettings } from '@/hooks/use-settings';
 import { usePullToRefresh } from '@/hooks/use-sync-status';
 import { text } from '@/locales';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { isDemo } = useProfile();
   const { shouldUploadOnCellular, updateSettings } = useSettings();
+  const reminderCount = useReminderCount();
   const refreshProps = usePullToRefresh();
   return (
     <Screen refreshControl={<RefreshControl {...refreshProps} />}>
@@ -52,6 +54,7 @@ export function SettingsScreen(): ReactElement {
       <ListCard>
         <ListRow
           title={text.shell.reminders}
+          subtitle={text.settings.reminderCount(reminderCount)}
           leading={<IconBadge icon="alarm" tone="warning" />}
           onPress={() => navigation.navigate('Reminders')}
         />

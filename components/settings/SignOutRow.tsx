@@ -4,6 +4,7 @@ import { Banner, ConfirmSheet, IconBadge, ListRow } from '@/components/ui';
 import { useProfile } from '@/hooks/use-profile';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { useQueueCounts } from '@/hooks/use-sync-problems';
+import { useWaitingUploadCount } from '@/hooks/use-uploads';
 import { text } from '@/locales';
 import { formatErrorCause } from '@/utils/format-text';
 
@@ -11,7 +12,7 @@ export function SignOutRow(): ReactElement {
   const { user } = useProfile();
   const { mutate: signOut, isPending, error } = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentCount = useQueueCounts().data?.pendingCount ?? 0;
+  const unsentCount = (useQueueCounts().data?.pendingCount ?? 0) + useWaitingUploadCount();
   return (
     <>
       <ListRow

@@ -5,6 +5,7 @@ import type { Timestamp } from '@/domain/dates';
 import { useProfile } from '@/hooks/use-profile';
 import { useQueueCounts } from '@/hooks/use-sync-problems';
 import { usePullToRefresh, useSyncStatus } from '@/hooks/use-sync-status';
+import { useWaitingUploadCount } from '@/hooks/use-uploads';
 import { text } from '@/locales';
 import type { QueueCounts } from '@/store/queries/sync-problems';
 import type { SyncFailure } from '@/store/sync/sync-engine';
@@ -46,11 +47,13 @@ function LastSyncFigure({ lastSyncAt }: { lastSyncAt: Timestamp }): ReactElement
 export function SyncSummary(): ReactElement {
   const failure = useSyncStatus((status) => status.failure);
   const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
+  const uploadCount = useWaitingUploadCount();
   const { refreshing, onRefresh } = usePullToRefresh();
   const action = { label: refreshing ? text.sync.syncing : text.sync.syncNow, onPress: onRefresh };
   return (
     <QueryBoundary query={useQueueCounts()}>
-      {(counts) => {
+      {(queueCounts) => {
+        const counts = { ...queueCounts, pendingCount: queueCounts.pendingCount + uploadCount };
         const bannerContent = describeSync(failure, counts);
         return (
           <>

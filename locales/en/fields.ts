@@ -9,7 +9,7 @@ const labels: Record<string, string> = {
   actualStart: 'Actual start',
   actualFinish: 'Actual finish',
   remainingHours: 'Remaining duration',
-  remainingUnits: 'Remaining hours',
+  remainingUnits: 'Remaining units',
   percent: 'Step progress',
   hours: 'Hours',
   day: 'Day',

@@ -10,8 +10,6 @@ export const syncText = {
   syncing: 'Syncing…',
   upToDate: 'Everything is synced',
   changesWaiting: (count: number): string => `${formatCount(count, 'change')} waiting to sync`,
-  uploadsWaiting: (count: number): string => `${formatCount(count, 'upload')} waiting`,
-  needsDecision: 'Some changes need your decision',
   failures: {
     offline: { message: 'You are offline', detail: 'Sync resumes when the server is in reach.' },
     unauthorized: { message: 'Sign-in expired', detail: 'Sign in again to resume sync.' },
