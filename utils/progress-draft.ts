@@ -43,6 +43,11 @@ export function isDraftDirty(draft: ProgressDraft): boolean {
   );
 }
 
+/** A draft that was reset to not started takes the saved actual start back when it starts again. */
+function restoreActualStart(progress: Progress, base: Activity): Progress {
+  return { ...progress, actualStart: progress.actualStart ?? base.actualStart };
+}
+
 export function changeDraftPercent(
   draft: ProgressDraft,
   percent: number,
@@ -62,7 +67,7 @@ export function changeDraftPercentText(
   const isNewPercent =
     !validatePercent(percent) && percent !== progressBeforeTyping.percentComplete;
   const progress = isNewPercent
-    ? changePercent(progressBeforeTyping, base, percent, today)
+    ? changePercent(restoreActualStart(progressBeforeTyping, base), base, percent, today)
     : progressBeforeTyping;
   return { ...draft, progress, percentText };
 }
@@ -80,7 +85,8 @@ export function changeDraftStatus(
   if (status === base.status) {
     return createProgressDraft(base);
   }
-  const sourceProgress = status === 'completed' ? draft.progress : getProgress(base);
+  const sourceProgress =
+    status === 'completed' ? restoreActualStart(draft.progress, base) : getProgress(base);
   return createProgressDraft(base, changeStatus(sourceProgress, base, status, today));
 }
 

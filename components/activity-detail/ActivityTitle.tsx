@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ActivityStatusTag, DetailTitle, Row, Text } from '@/components/ui';
+import { isActivityOverdue } from '@/domain/activity-filters';
 import { useProfile } from '@/hooks/use-profile';
 import { text } from '@/locales';
 import type { ActivityDetail } from '@/store/queries/activity-detail';
@@ -13,7 +14,7 @@ export function ActivityTitle({ detail }: { detail: ActivityDetail }): ReactElem
   const { today } = useProfile();
   const { activity, project, wbsPath } = detail;
   const breadcrumb = [project.name, ...wbsPath.slice(-1)].join(' › ');
-  const isOverdue = activity.status !== 'completed' && activity.plannedFinish < today;
+  const isOverdue = isActivityOverdue(activity, today);
   const plannedText = headerText.planned(
     formatDateRange(activity.plannedStart, activity.plannedFinish),
   );

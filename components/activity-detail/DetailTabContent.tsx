@@ -1,12 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DocumentsTab } from '@/components/documents/DocumentsTab';
+import { MediaTab } from '@/components/media/MediaTab';
 import type { NoteEditor } from '@/hooks/use-note-editor';
 import type { ProgressForm } from '@/hooks/use-progress-form';
 import type { ActivityDetail } from '@/store/queries/activity-detail';
 
 import type { DetailTab } from './detail-tabs';
 import { DetailsTab } from './DetailsTab';
+import { HistoryTab } from './HistoryTab';
 import { NotebookTab } from './NotebookTab';
 import { RelatedTab } from './RelatedTab';
 import { StatusTab } from './StatusTab';
@@ -71,10 +74,10 @@ export function DetailTabContent({
     case 'related':
       return <RelatedTab detail={detail} onOpenActivity={openActivity} />;
     case 'documents':
-      return <></>;
+      return <DocumentsTab activityId={activityId} />;
     case 'media':
-      return <></>;
+      return <MediaTab activityId={activityId} isEditable={detail.isEditable} />;
     case 'history':
-      return <></>;
+      return <HistoryTab detail={detail} />;
   }
 }

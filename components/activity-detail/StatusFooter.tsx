@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { TakePhotoButton } from '@/components/media/TakePhotoButton';
 import { Button, FieldError, IconButton, Row, Stack } from '@/components/ui';
 import type { ProgressForm } from '@/hooks/use-progress-form';
 import { text } from '@/locales';
@@ -16,6 +17,7 @@ export function StatusFooter({ activityId, form, onAddNote }: StatusFooterProps)
     <Stack>
       <FieldError message={form.saveError} />
       <Row>
+        <TakePhotoButton activityId={activityId} />
         {form.isEditable ? (
           <>
             <IconButton

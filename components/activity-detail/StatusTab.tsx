@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LogHoursCard } from '@/components/timesheets/LogHoursCard';
 import { Banner } from '@/components/ui';
 import type { Activity } from '@/domain/records';
 import type { ProgressForm } from '@/hooks/use-progress-form';
@@ -58,6 +59,7 @@ export function StatusTab({
         />
       )}
       {hasFullAccess && <ResourceList detail={detail} />}
+      <LogHoursCard activityId={activity.id} />
     </>
   );
 }

@@ -1,5 +1,24 @@
+import type { Entity } from '@/domain/entities';
 import type { AwaitedEvent } from '@/domain/readiness';
 import type { ActivityType, PercentCompleteType, RelationshipType } from '@/domain/records';
+
+const historyNouns: Partial<Record<Entity, string>> = {
+  activity: 'the activity',
+  assignment: 'resource',
+  step: 'step',
+  activityCode: 'code',
+  udfValue: 'field',
+  notebookTopic: 'note',
+  document: 'document',
+  relationship: 'predecessor',
+  attachment: 'an attachment',
+};
+
+const attachmentKinds: Record<string, string> = {
+  image: 'a photo',
+  video: 'a video',
+  audio: 'an audio note',
+};
 
 export const activityDetailText = {
   tabs: {
@@ -20,7 +39,6 @@ export const activityDetailText = {
     edit: 'Edit activity',
     planned: (dates: string): string => `Planned ${dates}`,
     overdue: 'Overdue',
-    notSynced: 'Not synced yet',
   },
   notices: {
     missingTitle: 'This activity is no longer available',
@@ -167,6 +185,19 @@ export const activityDetailText = {
     } satisfies Record<RelationshipType, string>,
     lag: (duration: string): string => `${duration} lag`,
     lead: (duration: string): string => `${duration} lead`,
+  },
+  history: {
+    actions: { created: 'Added', updated: 'Updated', deleted: 'Removed' },
+    nouns: historyNouns,
+    attachmentKinds,
+    change: (label: string, oldText: string | null, newText: string): string =>
+      oldText === null ? `${label}: ${newText}` : `${label}: from ${oldText} to ${newText}`,
+    importAuthor: 'Schedule import',
+    showOlder: 'Show older changes',
+    emptyTitle: 'No history yet',
+    pending: 'Your latest changes appear here once they have synced.',
+    offlineTitle: 'History needs a connection',
+    offlineMessage: 'Everything else about this activity works offline.',
   },
   input: {
     invalidNumber: 'Enter a number, like 12 or 86.5',
