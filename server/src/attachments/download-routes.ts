@@ -8,17 +8,15 @@ import {
   isPassiveMediaMime,
   type FileEntity,
 } from '../../../domain/media';
-import { isPlanner } from '../../../domain/permissions';
 import type { User } from '../../../domain/records';
 import { requireUser } from '../auth/middleware';
 import type { Database } from '../db/database';
-import { findRecord } from '../db/record-queries';
 import { storedFiles } from '../db/schema/stored-files';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { BEARER_SECURITY, describeErrors } from '../http/openapi';
 import { createRouter, type Router } from '../http/router';
-import { isAssignedToActivity } from '../sync/read-access';
+import { selectReadableRecords } from '../sync/read-access';
 import { getFilePath } from './file-storage';
 
 /** Users supply the content, so no browser may render it, guess its type or run its scripts. */
@@ -38,13 +36,8 @@ async function findReadableFile(
   entity: FileEntity,
   id: string,
 ): Promise<{ fileName: string; mime: string } | null> {
-  const record = await findRecord(database, entity, id);
+  const [record] = await selectReadableRecords(database, user, entity, [id]);
   if (!record || record.isDeleted) {
-    return null;
-  }
-  const canRead =
-    isPlanner(user) || (await isAssignedToActivity(database, user.resourceId, record.activityId));
-  if (!canRead) {
     return null;
   }
   const [file] = await database
