@@ -104,7 +104,7 @@ export const timesheetsText = {
         ? '1 person has not submitted'
         : `${formatNumber(count)} people have not submitted`,
     cardNoneMissing: 'Nothing is missing from last week',
-    countTimesheets,
+    daysWorked: (count: number): string => formatCount(count, 'day'),
     selectAll: 'Select all',
     clearSelection: 'Clear',
     selectWeek: (range: string): string => `Select all of ${range}`,
@@ -112,7 +112,8 @@ export const timesheetsText = {
     selectTimesheet: (name: string, range: string): string => `Select ${name}, ${range}`,
     approve: 'Approve',
     approveSelected: (count: number): string => `Approve ${countTimesheets(count)}`,
-    approveFailed: 'Nothing was approved',
+    approvedToast: (count: number): string => `${countTimesheets(count)} approved.`,
+    rejectedToast: 'Timesheet rejected.',
     reject: 'Reject',
     rejectToCorrect: 'Reject to correct',
     rejectTitle: (name: string): string => `Reject the timesheet of ${name}?`,
@@ -136,7 +137,7 @@ export const timesheetsText = {
     subtitle: 'For everyone in your organization',
     firstWeekday: 'First day of the week',
     firstWeekdayHint: 'It is locked once anyone has logged hours.',
-    firstWeekdayLocked: 'Locked, because timesheets already use these weeks.',
+    firstWeekdayLocked: 'Locked, because hours have been logged.',
     dueOffset: 'Due',
     formatDueOffset: (dayCount: number): string =>
       dayCount === 0
@@ -155,8 +156,7 @@ export const timesheetsText = {
     to: 'To',
     approvedHours: 'approved',
     unapprovedHours: 'not approved, left out',
-    shareXlsx: 'Share XLSX',
-    shareCsv: 'Share CSV',
+    share: { xlsx: 'Share XLSX', csv: 'Share CSV' },
     progress: 'Schedule progress',
     progressHint: 'A workbook of the progress since the last import, for P6 or Microsoft Project.',
     shareProgress: (projectName: string): string => `Share the progress of ${projectName}`,

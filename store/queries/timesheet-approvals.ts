@@ -1,6 +1,19 @@
-import { and, between, count, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  countDistinct,
+  desc,
+  eq,
+  inArray,
+  isNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
-import { addDays, DAYS_PER_WEEK, type CalendarDate } from '@/domain/dates';
+import { addDays, DAYS_PER_WEEK } from '@/domain/dates';
+import type { DateRange } from '@/domain/exports';
 import type { Timesheet } from '@/domain/records';
 import { getPeriod, type Period } from '@/domain/timesheets';
 import { isInList } from '@/store/database/bulk-statements';
@@ -20,6 +33,8 @@ export interface ReviewItem {
   timesheet: Timesheet;
   ownerName: string;
   totalHours: number;
+  /** The number of days with hours. */
+  dayCount: number;
 }
 
 export interface ReviewWeek extends Pick<Period, 'periodStart' | 'periodEnd'> {
@@ -38,9 +53,6 @@ export interface MissingSubmissions {
   people: MissingSubmission[];
 }
 
-const totalHours = sql`(select total(${timeEntries.hours}) from ${timeEntries}
-  where ${and(eq(timeEntries.timesheetId, timesheets.id), hasHours)})`.mapWith(Number);
-
 function hasState(state: Timesheet['state']): SQL | undefined {
   return and(eq(timesheets.state, state), eq(timesheets.isDeleted, false));
 }
@@ -50,10 +62,17 @@ async function listReviewWeeks(
   condition: SQL | undefined,
 ): Promise<ReviewWeek[]> {
   const items = await database
-    .select({ timesheet: timesheets, ownerName: resources.name, totalHours })
+    .select({
+      timesheet: timesheets,
+      ownerName: resources.name,
+      totalHours: sql`total(${timeEntries.hours})`.mapWith(Number),
+      dayCount: countDistinct(timeEntries.day),
+    })
     .from(timesheets)
     .innerJoin(resources, eq(resources.id, timesheets.resourceId))
+    .leftJoin(timeEntries, and(eq(timeEntries.timesheetId, timesheets.id), hasHours))
     .where(condition)
+    .groupBy(timesheets.id)
     .orderBy(timesheets.periodStart, sql`${resources.name} collate nocase`);
   return [...groupBy(items, (item) => item.timesheet.periodStart)].map(
     ([periodStart, weekItems]) => ({
@@ -158,12 +177,13 @@ export async function getReviewCounts(context: StoreContext): Promise<ReviewCoun
 
 export interface PayrollTotals {
   approvedHours: number;
+  approvedEntryCount: number;
   unapprovedHours: number;
 }
 
 export async function getPayrollTotals(
   { database }: StoreContext,
-  range: { from: CalendarDate; to: CalendarDate },
+  range: DateRange,
 ): Promise<PayrollTotals> {
   const [totals] = await database
     .select({
@@ -171,6 +191,9 @@ export async function getPayrollTotals(
         sql`total(${timeEntries.hours}) filter (where ${timesheets.state} is 'approved')`.mapWith(
           Number,
         ),
+      approvedEntryCount: sql`count(*) filter (where ${timesheets.state} is 'approved')`.mapWith(
+        Number,
+      ),
       unapprovedHours:
         sql`total(${timeEntries.hours}) filter (where ${timesheets.state} is not 'approved')`.mapWith(
           Number,
@@ -179,5 +202,5 @@ export async function getPayrollTotals(
     .from(timeEntries)
     .leftJoin(timesheets, eq(timesheets.id, timeEntries.timesheetId))
     .where(and(between(timeEntries.day, range.from, range.to), hasHours));
-  return totals ?? { approvedHours: 0, unapprovedHours: 0 };
+  return totals ?? { approvedHours: 0, approvedEntryCount: 0, unapprovedHours: 0 };
 }

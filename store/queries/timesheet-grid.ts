@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, lte, ne, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, or, type SQL } from 'drizzle-orm';
 
 import { addDays, type CalendarDate } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/records';
@@ -7,6 +7,7 @@ import { isInList } from '@/store/database/bulk-statements';
 import { activities, projects, resources, wbsNodes } from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
 
+import { isDue } from './activity-conditions';
 import { isAssignedTo } from './conditions';
 import { getTimesheet, listTimeEntries } from './timesheet-records';
 import { createSummarizer, type TimesheetSummary } from './timesheet-summaries';
@@ -68,7 +69,7 @@ function isSuggestedFor({ periodStart, periodEnd }: Period, today: CalendarDate)
     and(lte(activities.plannedStart, periodEnd), gte(activities.plannedFinish, periodStart)),
     and(lte(activities.actualStart, periodEnd), gte(activities.actualFinish, periodStart)),
     eq(activities.status, 'in_progress'),
-    and(lt(activities.plannedFinish, today), ne(activities.status, 'completed')),
+    isDue('overdue', today),
   );
 }
 
