@@ -3,6 +3,7 @@ import { createAppSignInRoutes } from './auth/app-sign-in-routes';
 import { createPlannerSessionRoutes } from './auth/planner-session';
 import { createTokenRoutes } from './auth/token-routes';
 import type { Dependencies } from './dependencies';
+import { createPayrollRoutes } from './export/payroll/routes';
 import { createGeocodingRoutes } from './geocoding/routes';
 import { createHealthRoutes } from './http/health-routes';
 import type { Router } from './http/router';
@@ -22,6 +23,7 @@ export const ROUTER_FACTORIES: ((dependencies: Dependencies) => Router)[] = [
   createHistoryRoutes,
   createGeocodingRoutes,
   createAttachmentRoutes,
+  createPayrollRoutes,
   // Its middleware protects the routers after it that serve /planner.
   createPlannerSessionRoutes,
 ];

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import pg from 'pg';
+import { io } from 'socket.io-client';
+import { onTestFinished, vi } from 'vitest';
+
+import type { Deployment } from '../support/deployment';
+import { runAdminQuery } from '../support/test-database';
+
+const BLOCKER_NAME = 'commit-blocker';
+const POLL_OPTIONS = { timeout: 30_000, interval: 20 };
+
+/** Stops the next write transaction after it has written its records and before it commits. */
+export async function blockCommits({ testDatabase }: Deployment) {
+  const client = new pg.Client({
+    connectionString: testDatabase.url,
+    application_name: BLOCKER_NAME,
+  });
+  await client.connect();
+  await client.query('begin; lock table commits in share mode');
+  return {
+    waitUntilBlocked: () =>
+      vi.waitUntil(async () => {
+        const { rowCount } = await client.query(
+          `select from pg_locks where relation = 'commits'::regclass and not granted
+           and database = (select oid from pg_database where datname = current_database())`,
+        );
+        return rowCount;
+      }, POLL_OPTIONS),
+    release: () => client.end(),
+  };
+}
+
+/** Ends the connections to this deployment's database only, and waits until they are gone. */
+export async function dropConnections({ testDatabase }: Deployment) {
+  await runAdminQuery(
+    `select pg_terminate_backend(pid, 10000) from pg_stat_activity
+     where datname = $1 and application_name <> $2`,
+    [testDatabase.name, BLOCKER_NAME],
+  );
+}
+
+/** Connects a socket that counts `activity.changed` events and does not reconnect. */
+export async function connectSocket(serverUrl: string, token: string) {
+  const socket = io(serverUrl, {
+    transports: ['websocket'],
+    auth: { token },
+    reconnection: false,
+    forceNew: true,
+  });
+  onTestFinished(() => void socket.close());
+  let eventCount = 0;
+  socket.on('activity.changed', () => (eventCount += 1));
+  await once(socket, 'connect');
+  return { isConnected: () => socket.connected, getEventCount: () => eventCount };
+}
