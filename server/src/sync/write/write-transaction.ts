@@ -61,14 +61,17 @@ async function commitTransaction(
   hasWrites: boolean,
 ): Promise<CommitNotice | null> {
   const { database, audience, lastSequence } = writer;
-  const [, , resetUserIds, readerIds, timesheetReaderIds] = await Promise.all([
+  const statements = [
     writer.flush(),
     insertRows(database, commits, hasWrites ? [{ sequence: lastSequence, id: randomUUID() }] : []),
     resetFeeds(database, audience.resets, lastSequence),
     audience.readers.isEveryone ? [] : selectUserIds(database, audience.readers),
     selectUserIds(database, audience.timesheetReaders),
     database.$client.query('commit'),
-  ]);
+  ] as const;
+  // Once all have settled, the error thrown is the first in statement order, which is the cause.
+  await Promise.allSettled(statements);
+  const [, , resetUserIds, readerIds, timesheetReaderIds] = await Promise.all(statements);
   if (!hasWrites) {
     return null;
   }
