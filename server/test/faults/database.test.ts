@@ -8,7 +8,7 @@ import { runAdminQuery } from '../support/test-database';
 import { buildProgressUpdate } from '../sync/support/changes';
 import { buildNote } from '../sync/support/factories';
 import { createSite } from '../sync/support/site';
-import { blockCommits, dropConnections } from './support';
+import { blockCommits, dropConnections } from './database-faults';
 
 const runCommand = promisify(execFile);
 

@@ -8,7 +8,7 @@ import { startDeployment } from '../support/deployment';
 import { buildProgressUpdate } from '../sync/support/changes';
 import { buildTimeEntry } from '../sync/support/factories';
 import { createSite } from '../sync/support/site';
-import { blockCommits } from './support';
+import { blockCommits } from './database-faults';
 
 test('an edit that was acknowledged before a kill is there after the restart', async () => {
   const server = await (await startDeployment()).startServer();

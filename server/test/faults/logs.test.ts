@@ -5,7 +5,7 @@ import { createSignInLink, getLocation, requestCode } from '../support/sign-in';
 import { buildNote } from '../sync/support/factories';
 import { createDevice } from '../sync/support/device';
 import { createSite } from '../sync/support/site';
-import { connectSocket } from './support';
+import { connectSocket } from '../sync/support/sockets';
 
 const NOTE_TEXT = 'Confidential: the crane failed its inspection';
 

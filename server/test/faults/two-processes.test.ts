@@ -5,7 +5,8 @@ import { createSignInLink, requestCode } from '../support/sign-in';
 import { buildProgressUpdate } from '../sync/support/changes';
 import { buildNote } from '../sync/support/factories';
 import { createSite } from '../sync/support/site';
-import { connectSocket, dropConnections } from './support';
+import { connectSocket } from '../sync/support/sockets';
+import { dropConnections } from './database-faults';
 
 async function startTwoServers(settings = {}) {
   const deployment = await startDeployment();
@@ -19,28 +20,28 @@ async function startTwoServers(settings = {}) {
 test('an edit on one process notifies a socket on the other', async () => {
   const { first, second } = await startTwoServers();
   const { planner, member, activity } = await createSite(first);
-  const socket = await connectSocket(second.url, member.token);
-  const earlierEventCount = socket.getEventCount();
+  const { events } = await connectSocket(second.url, member.token);
+  const earlierEventCount = events.length;
 
   await planner.apply(buildProgressUpdate(activity, 60));
 
-  await expect.poll(socket.getEventCount).toBeGreaterThan(earlierEventCount);
+  await expect.poll(() => events.length).toBeGreaterThan(earlierEventCount);
 });
 
 test('events cross processes again after their connections were dropped', async () => {
   const { deployment, first, second } = await startTwoServers();
   const { planner, member, activity } = await createSite(first);
-  const socket = await connectSocket(second.url, member.token);
+  const { events } = await connectSocket(second.url, member.token);
 
   await dropConnections(deployment);
-  const earlierEventCount = socket.getEventCount();
+  const earlierEventCount = events.length;
 
   // An event sent before the other process listens again is lost, so each attempt makes an edit.
   await expect
     .poll(
       async () => {
         await planner.apply(buildNote(activity.id));
-        return socket.getEventCount();
+        return events.length;
       },
       { interval: 250 },
     )
@@ -50,11 +51,11 @@ test('events cross processes again after their connections were dropped', async 
 test('sign-out on one process closes the socket on the other', async () => {
   const { first, second } = await startTwoServers();
   const { member } = await createSite(first);
-  const socket = await connectSocket(second.url, member.token);
+  const { socket } = await connectSocket(second.url, member.token);
 
   await member.request('/auth/sign-out', { method: 'POST' });
 
-  await expect.poll(socket.isConnected).toBe(false);
+  await expect.poll(() => socket.connected).toBe(false);
 });
 
 test('a code requested on one process is accepted on the other', async () => {

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { selectAllRecords } from '../../src/db/record-queries';
-import { connectSocket } from '../faults/support';
 import { startDeployment } from '../support/deployment';
 import { createUserWithToken, updateUser } from '../support/test-user';
+import { connectSocket } from '../sync/support/sockets';
 
 function runCreatePlanner(deployment, email) {
   return deployment.runCli('create-planner', '--email', email, '--name', 'Priya Nair');
@@ -38,14 +38,14 @@ test('promotes and reactivates an existing user', async () => {
 test('notifies the devices that are connected to a running server', async () => {
   const deployment = await startDeployment();
   const server = await deployment.startServer();
-  const socket = await connectSocket(
+  const { events } = await connectSocket(
     server.url,
     (await server.createUser({ role: 'planner' })).token,
   );
 
   await runCreatePlanner(deployment, 'priya@example.com');
 
-  await expect.poll(socket.getEventCount).toBeGreaterThan(0);
+  await expect.poll(() => events.length).toBeGreaterThan(0);
 });
 
 test('names an invalid option', async () => {

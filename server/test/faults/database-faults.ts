@@ -1,7 +1,5 @@
-import { once } from 'node:events';
 import pg from 'pg';
-import { io } from 'socket.io-client';
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 
 import type { Deployment } from '../support/deployment';
 import { runAdminQuery } from '../support/test-database';
@@ -37,19 +35,4 @@ export async function dropConnections({ testDatabase }: Deployment) {
      where datname = $1 and application_name <> $2`,
     [testDatabase.name, BLOCKER_NAME],
   );
-}
-
-/** Connects a socket that counts `activity.changed` events and does not reconnect. */
-export async function connectSocket(serverUrl: string, token: string) {
-  const socket = io(serverUrl, {
-    transports: ['websocket'],
-    auth: { token },
-    reconnection: false,
-    forceNew: true,
-  });
-  onTestFinished(() => void socket.close());
-  let eventCount = 0;
-  socket.on('activity.changed', () => (eventCount += 1));
-  await once(socket, 'connect');
-  return { isConnected: () => socket.connected, getEventCount: () => eventCount };
 }
