@@ -5,7 +5,7 @@ import { renderActivityScreens } from '@/app/activities/routes';
 import { renderMapScreens } from '@/app/map/routes';
 import { renderPlannerScreens } from '@/app/planner/routes';
 import { renderReminderScreens } from '@/app/reminders/routes';
-import { renderTimesheetScreens } from '@/app/timesheets/routes';
+import { renderApprovalScreens, renderTimesheetScreens } from '@/app/timesheets/routes';
 import { isPlanner } from '@/domain/permissions';
 import { useMediaBackgroundTasks } from '@/hooks/use-media-background-tasks';
 import { useProfile } from '@/hooks/use-profile';
@@ -31,6 +31,7 @@ export function RootNavigator(): ReactElement {
         {renderTimesheetScreens()}
         {renderReminderScreens()}
         {isPlanner(user) && renderPlannerScreens()}
+        {isPlanner(user) && renderApprovalScreens()}
       </Stack.Navigator>
     </NavigationContainer>
   );

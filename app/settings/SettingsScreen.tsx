@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { WaitingUploads } from '@/components/media/WaitingUploads';
 import { AppearanceRow } from '@/components/settings/AppearanceRow';
 import { CompletedScopeControl } from '@/components/settings/CompletedScopeControl';
 import { ExitDemoRow } from '@/components/settings/ExitDemoRow';
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactElement {
         <>
           <SyncSummary />
           <SyncProblemList />
+          <WaitingUploads />
         </>
       )}
       <SectionHeader title={text.settings.settings} />

@@ -28,6 +28,8 @@ export function createFakeSqlite(): FakeSqlite {
           return selectRows(database, statement, parameters);
         },
         async close() {
+          // Closing discards an open transaction; the savepoint opens one if there is none.
+          database.exec('SAVEPOINT closing; ROLLBACK');
           files.set(fileName, database.export());
           database.close();
         },

@@ -7,7 +7,7 @@ export const settingsText = {
   dayCount: (count: number): string => formatCount(count, 'day'),
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
-  reminderCount: (count: number): string => (count === 0 ? 'None set' : `${count} set`),
+  reminderCount: (count: number): string => (count === 0 ? 'None scheduled' : `${count} scheduled`),
   uploadOnCellular: 'Upload on mobile data',
   uploadOnCellularHint: 'Otherwise uploads wait for Wi-Fi',
   signOut: 'Sign out',

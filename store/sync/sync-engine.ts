@@ -5,6 +5,7 @@ import { pullChanges, pushChanges, type PullPage } from '@/api/sync';
 import type { Timestamp } from '@/domain/dates';
 import type { LocalDatabase } from '@/store/database/local-database';
 import { syncState } from '@/store/database/schema/sync';
+import { createCoalescedTask } from '@/utils/coalesced-task';
 
 import { countPageRecords, storePullPage } from './pull';
 import { storePushResults, takePushBatch } from './push';
@@ -56,8 +57,6 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     pulledRecordCount: 0,
     lastSyncAt: options.lastSyncAt,
   }));
-  let runningSync: Promise<void> | null = null;
-  let isSyncRequested = false;
 
   async function pushQueue(): Promise<void> {
     let changes = await database.write(takePushBatch);
@@ -114,22 +113,9 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
   }
 
-  async function runRequestedSyncs(): Promise<void> {
-    while (isSyncRequested) {
-      isSyncRequested = false;
-      status.setState({ isSyncing: true, pulledRecordCount: 0 });
-      const failure = await attemptSync();
-      status.setState({ isSyncing: false, failure });
-    }
-    runningSync = null;
-  }
-
-  return {
-    status,
-    runSync() {
-      isSyncRequested = true;
-      runningSync ??= runRequestedSyncs();
-      return runningSync;
-    },
-  };
+  const runSync = createCoalescedTask(async () => {
+    status.setState({ isSyncing: true, pulledRecordCount: 0 });
+    status.setState({ isSyncing: false, failure: await attemptSync() });
+  });
+  return { status, runSync };
 }

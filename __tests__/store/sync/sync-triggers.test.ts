@@ -21,7 +21,7 @@ function getEngine() {
 
 async function startTriggers() {
   stopTriggers = startSyncTriggers(fixture.device.session, fixture.device.services);
-  await waitUntil('the initial sync', () => !getEngine().status.getState().isSyncing);
+  await getEngine().runSync(); // Shares the run that the triggers have just requested.
   return jest.spyOn(getEngine(), 'runSync');
 }
 
