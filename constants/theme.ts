@@ -80,8 +80,8 @@ const DARK_COLORS: Colors = {
   onSelection: '#121317',
   brand: '#D9F24B',
   onBrand: '#121317',
-  plot: '#222622',
-  plotGrid: '#2F352F',
+  plot: '#141715',
+  plotGrid: '#252A26',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

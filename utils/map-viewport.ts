@@ -30,7 +30,9 @@ export const MAX_ZOOM = 19;
 export const SITE_ZOOM = 16;
 
 const MAX_LATITUDE = 85.05;
-const FIT_PADDING = 56;
+
+/** Keeps the outermost pins clear of the edges and of the zoom buttons. */
+const FIT_PADDING = 80;
 const WORLD_VIEWPORT: Viewport = { lat: 20, lon: 0, zoom: 1 };
 
 function clamp(value: number, minimum: number, maximum: number): number {

@@ -87,7 +87,7 @@ export function DropdownSheet<Value extends string | number>({
         listMode="FLATLIST"
         dropDownDirection="BOTTOM"
         maxHeight={windowHeight}
-        style={styles.hiddenTrigger}
+        props={{ style: styles.hiddenTrigger }}
         containerStyle={styles.shrinking}
         dropDownContainerStyle={[styles.shrinking, styles.inlineList]}
         flatListProps={{

@@ -36,11 +36,7 @@ export function Figure({ value, unit, label, color, size = 'medium' }: FigurePro
 }
 
 export function FigureRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row align="flex-start" isWrapping style={styles.row}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -48,5 +44,5 @@ const styles = StyleSheet.create({
   medium: {},
   large: { fontSize: 52, lineHeight: 58 },
   unit: { fontSize: 18, lineHeight: 24 },
-  row: { columnGap: 28, rowGap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 28, rowGap: SPACING.sm },
 });

@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  header: { paddingLeft: GUTTER, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  header: { paddingLeft: GUTTER, paddingRight: SPACING.xs, paddingVertical: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.lg },
 });

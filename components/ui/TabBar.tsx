@@ -6,7 +6,7 @@ import {
 import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SHADOWS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { GUTTER, RADIUS, SHADOWS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { text } from '@/locales';
 
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: GUTTER + SPACING.xs,
     pointerEvents: 'box-none',
   },
   bar: {
