@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ActivityRowActions } from '@/components/activities/activity-row';
 import { ActivityListHeader } from '@/components/activities/ActivityListHeader';
@@ -10,7 +10,7 @@ import { EmptyActivityList } from '@/components/activities/EmptyActivityList';
 import { createListItems, type ListItem } from '@/components/activities/list-items';
 import { QuickUpdateSheet } from '@/components/activities/QuickUpdateSheet';
 import { QueryBoundary, Screen, useListContentStyle } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { GUTTER, SPACING } from '@/constants/theme';
 import { useActivityList } from '@/hooks/use-activity-list';
 import { useQuickUpdate } from '@/hooks/use-quick-update';
 import { useSaveStar } from '@/hooks/use-star';
@@ -50,7 +50,11 @@ export function ActivitiesScreen(): ReactElement {
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
-        renderItem={({ item }) => <ActivityListItem item={item} actions={actions} />}
+        renderItem={({ item, target }) => (
+          <View style={target === 'StickyHeader' && styles.stickyHeader}>
+            <ActivityListItem item={item} actions={actions} />
+          </View>
+        )}
         stickyHeaderIndices={items[0]?.kind === 'lookAheadScale' ? SCALE_INDICES : undefined}
         ListHeaderComponent={
           <ActivityListHeader counts={list?.hasActivities ? list.counts : undefined} />
@@ -79,5 +83,7 @@ export function ActivitiesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // A sticky header is drawn outside the list's padded content.
+  stickyHeader: { paddingHorizontal: GUTTER },
   header: { paddingBottom: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, Dropdown } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { useActivityFilters } from '@/hooks/use-activity-filters';
 import { useProfile } from '@/hooks/use-profile';
 import { text } from '@/locales';
 
+import { FilterSummary } from './FilterSummary';
 import { RecordFilterChip } from './RecordFilterChip';
 
 const DUE_OPTIONS = DUE_FILTERS.map((value) => ({
@@ -32,58 +33,61 @@ export function FilterBar({ hasSearchChip = false }: FilterBarProps): ReactEleme
   const labels = text.activities.filters;
   const clearSearch = (): void => updateFilters({ search: '' });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
-      {hasSearchChip && filters.search.trim() !== '' && (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+        contentContainerStyle={styles.content}
+      >
+        {hasSearchChip && filters.search.trim() !== '' && (
+          <Chip
+            isSelected
+            icon="search"
+            label={filters.search}
+            clearLabel={text.common.clearSearch}
+            onPress={clearSearch}
+            onClear={clearSearch}
+          />
+        )}
         <Chip
-          isSelected
-          icon="search"
-          label={filters.search}
-          clearLabel={text.common.clearSearch}
-          onPress={clearSearch}
-          onClear={clearSearch}
+          icon={filters.isStarred ? 'star' : 'star-outline'}
+          label={labels.starred}
+          isSelected={filters.isStarred}
+          onPress={() => updateFilters({ isStarred: !filters.isStarred })}
         />
-      )}
-      <Chip
-        icon={filters.isStarred ? 'star' : 'star-outline'}
-        label={labels.starred}
-        isSelected={filters.isStarred}
-        onPress={() => updateFilters({ isStarred: !filters.isStarred })}
-      />
-      {isPlanner(user) && (
-        <Chip
-          icon={filters.isMine ? 'person' : 'person-outline'}
-          label={labels.mine}
-          isSelected={filters.isMine}
-          onPress={() => updateFilters({ isMine: !filters.isMine })}
+        {isPlanner(user) && (
+          <Chip
+            icon={filters.isMine ? 'person' : 'person-outline'}
+            label={labels.mine}
+            isSelected={filters.isMine}
+            onPress={() => updateFilters({ isMine: !filters.isMine })}
+          />
+        )}
+        <RecordFilterChip field="project" />
+        <Dropdown
+          variant="chip"
+          label={labels.due}
+          options={DUE_OPTIONS}
+          value={filters.due}
+          onChange={(due) => updateFilters({ due })}
+          onClear={() => updateFilters({ due: null })}
         />
-      )}
-      <RecordFilterChip field="project" />
-      <Dropdown
-        variant="chip"
-        label={labels.due}
-        options={DUE_OPTIONS}
-        value={filters.due}
-        onChange={(due) => updateFilters({ due })}
-        onClear={() => updateFilters({ due: null })}
-      />
-      <Dropdown
-        variant="chip"
-        label={labels.status}
-        options={STATUS_OPTIONS}
-        value={filters.status}
-        onChange={(status) => updateFilters({ status })}
-        onClear={() => updateFilters({ status: null })}
-      />
-      <RecordFilterChip field="wbs" />
-      <RecordFilterChip field="location" />
-      <RecordFilterChip field="primaryResource" />
-    </ScrollView>
+        <Dropdown
+          variant="chip"
+          label={labels.status}
+          options={STATUS_OPTIONS}
+          value={filters.status}
+          onChange={(status) => updateFilters({ status })}
+          onClear={() => updateFilters({ status: null })}
+        />
+        <RecordFilterChip field="wbs" />
+        <RecordFilterChip field="location" />
+        <RecordFilterChip field="primaryResource" />
+      </ScrollView>
+      <FilterSummary />
+    </View>
   );
 }
 

@@ -7,7 +7,7 @@ import { isActivityOverdue } from '@/domain/activity-filters';
 import type { CalendarDate } from '@/domain/dates';
 import { text } from '@/locales';
 import type { ActivityListRow } from '@/store/queries/activity-list';
-import { formatDateRange } from '@/utils/format-date';
+import { formatDate, formatDateRange } from '@/utils/format-date';
 import { joinDetails } from '@/utils/format-text';
 
 import { type ActivityRowActions, areRowPropsEqual, describeActivityRow } from './activity-row';
@@ -29,6 +29,7 @@ export const LookAheadRow = memo(function LookAheadRow({
   isLast,
   actions,
 }: LookAheadRowProps): ReactElement {
+  const isOverdue = isActivityOverdue(row, today);
   const dates = formatDateRange(row.workStart, row.workFinish);
   return (
     <ListCardItem isFirst={false} isLast={isLast}>
@@ -51,13 +52,12 @@ export const LookAheadRow = memo(function LookAheadRow({
         <LookAheadBar row={row} startDate={startDate} today={today} />
         <Row isWrapping>
           <ActivityStatusTag status={row.status} />
-          {isActivityOverdue(row, today) && (
-            <Text variant="captionStrong" color="error">
-              {text.activities.overdue}
-            </Text>
-          )}
-          <Text variant="caption" style={styles.dates}>
-            {dates}
+          <Text
+            variant={isOverdue ? 'captionStrong' : 'caption'}
+            color={isOverdue ? 'error' : 'onSurfaceVariant'}
+            style={styles.dates}
+          >
+            {isOverdue ? text.activities.overdueSince(formatDate(row.plannedFinish)) : dates}
           </Text>
         </Row>
       </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCardItem, Row, Text } from '@/components/ui';
+import { Divider, ListCardItem, Row, Text } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { getLookAheadEnd, LOOK_AHEAD_DAY_COUNT } from '@/domain/activity-filters';
 import { type CalendarDate, DAYS_PER_WEEK, listDays } from '@/domain/dates';
@@ -50,12 +50,17 @@ export function LookAheadScale({ startDate, today }: LookAheadScaleProps): React
           ))}
         </Row>
       </View>
+      <View style={styles.divider}>
+        <Divider />
+      </View>
     </ListCardItem>
   );
 }
 
 const styles = StyleSheet.create({
   scale: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  // Overlaps the first row's divider, and stays when the scale sticks to the top.
+  divider: { marginBottom: -1 },
   week: { flex: 1 },
   day: { flex: 1, alignItems: 'center', paddingVertical: 2, borderRadius: RADIUS.control },
   weekday: { fontSize: 11 },

@@ -8,8 +8,8 @@ scene('a member’s list', async ({ stack, seed, app, page, capture }) => {
   const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   await app.signIn(stack, seed.member.user.email);
   await app.goOffline();
-  await getButton('Star A1210').click();
-  await expect(getButton('Unstar A1210')).toBeVisible();
+  await getButton('Star A1230').click();
+  await expect(getButton('Unstar A1230')).toBeVisible();
   await capture('list', { isMainScreen: true });
 
   await getButton('Quick update A1230').click();

@@ -12,6 +12,7 @@ scene('a lead’s map', async ({ stack, seed, app, page, capture }) => {
   await capture('project-pins');
   await getButton('Location').click();
   await page.getByRole('radio', { name: /^Gate 2/ }).click();
+  await expect(getButton(/^Pin:/)).toHaveCount(1);
   await getButton(/^Pin:/).click();
   await capture('card', { isMainScreen: true });
   await getButton(/activities here$/).click();
