@@ -11,6 +11,7 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
     entryPoints: {
       main: 'src/main.ts',
       cli: 'src/cli.ts',
+      'import-worker': 'src/import/import-worker.ts',
       'payroll-xlsx-worker': 'src/export/payroll/payroll-xlsx-worker.ts',
     },
     outdir: outputDirectory,

@@ -3,9 +3,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteUnusedFiles } from './attachments/unused-files';
 import type { Dependencies } from './dependencies';
 import { geocodeNextBatch } from './geocoding/geocode-batch';
+import { deleteExpiredJobs } from './import/jobs/job-store';
 
 const GEOCODING_INTERVAL_MS = 1000;
-const FILE_CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
+const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Every process runs every task. Returns a function that stops them and waits for them. */
 export function startBackgroundTasks(dependencies: Dependencies): () => Promise<void> {
@@ -30,9 +31,10 @@ export function startBackgroundTasks(dependencies: Dependencies): () => Promise<
   }
 
   const loops = [
-    repeatTask('file cleanup', FILE_CLEANUP_INTERVAL_MS, () =>
+    repeatTask('file cleanup', CLEANUP_INTERVAL_MS, () =>
       deleteUnusedFiles(dependencies, new Date()),
     ),
+    repeatTask('import cleanup', CLEANUP_INTERVAL_MS, () => deleteExpiredJobs(dependencies)),
   ];
   if (geocoderUrl) {
     loops.push(
