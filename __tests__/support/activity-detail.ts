@@ -36,7 +36,9 @@ export async function replaceText(label: string, value: string) {
 }
 
 export async function pickDate(label: string, date: string) {
-  await pressButton(new RegExp(`^${label}:`));
+  // A sheet can repeat a field of the screen behind it; the sheet's comes last.
+  const triggers = await screen.findAllByRole('button', { name: new RegExp(`^${label}:`) });
+  await user.press(triggers[triggers.length - 1]);
   fireEvent.changeText(await screen.findByLabelText('Date'), date);
   await pressButton('Done');
 }

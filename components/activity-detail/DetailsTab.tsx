@@ -5,6 +5,7 @@ import type { CalendarDate, TimeOfDay } from '@/domain/dates';
 import type { Activity } from '@/domain/records';
 import { text } from '@/locales';
 import type { ActivityDetail } from '@/store/queries/activity-detail';
+import { formatFieldValue } from '@/utils/field-values';
 import { formatDateWithWeekday, formatTimeOfDay } from '@/utils/format-date';
 import { formatWorkingDays } from '@/utils/format-duration';
 import { formatHours } from '@/utils/format-number';
@@ -73,7 +74,7 @@ function ScheduleCard({ detail }: { detail: ActivityDetail }): ReactElement {
           hint={formatWorkingDays(totalFloatHours, project.hoursPerDay)}
         />
       )}
-      <ListRow title={detailsText.type} value={detailsText.types[activity.type]} />
+      <ListRow title={detailsText.type} value={formatFieldValue('type', activity.type)} />
       {activity.type === 'task' && (
         <ListRow
           title={detailsText.percentType}

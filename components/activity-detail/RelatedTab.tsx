@@ -11,24 +11,14 @@ import {
   Tag,
   Text,
 } from '@/components/ui';
-import type { Relationship } from '@/domain/records';
 import { text } from '@/locales';
 import type { RelatedActivity } from '@/store/queries/activity-children';
 import type { ActivityDetail } from '@/store/queries/activity-detail';
 import { formatDateRange } from '@/utils/format-date';
-import { formatHours } from '@/utils/format-number';
+import { formatRelationship } from '@/utils/format-relationship';
 import { joinDetails } from '@/utils/format-text';
 
 const relatedText = text.activityDetail.related;
-
-/** `Finish to start · 16 h lag`. Schedulers call a negative lag a lead. */
-function formatRelationship({ type, lagHours }: Relationship): string {
-  const formatLag = lagHours < 0 ? relatedText.lead : relatedText.lag;
-  return joinDetails(
-    relatedText.types[type],
-    lagHours !== 0 && formatLag(formatHours(Math.abs(lagHours))),
-  );
-}
 
 interface RelatedSectionProps {
   title: string;

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
 
 import {
   Button,
@@ -11,6 +10,7 @@ import {
   Sheet,
   SwitchRow,
 } from '@/components/ui';
+import { SIGNED_NUMBER_KEYBOARD } from '@/constants/keyboards';
 import { isCalendarDate } from '@/domain/dates';
 import type { UdfDef } from '@/domain/records';
 import { useSaveUdfForm, useSaveUdfValue } from '@/hooks/use-activity-fields';
@@ -18,8 +18,6 @@ import { text } from '@/locales';
 import type { ActivityField } from '@/store/queries/activity-fields';
 import { formatUdfInput, parseUdfInput, validateUdfInput } from '@/utils/udf-input';
 
-/** The numeric keypad of iOS has no minus sign. */
-const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 const MAX_INLINE_VALUE_LENGTH = 24;
 const detailsText = text.activityDetail.details;
 

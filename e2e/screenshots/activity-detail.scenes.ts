@@ -68,7 +68,7 @@ scene('details, notebook, related and history', async ({ stack, seed, app, page,
   await capture('details-ambiguous-number');
   await page.getByLabel('Value').fill('92');
   await pressButton(page, 'Save');
-  await page.getByText('Primary resource').scrollIntoViewIfNeeded();
+  await page.getByText('Percent measures').scrollIntoViewIfNeeded();
   await capture('details-schedule');
 
   await openDetailTab(page, 'Notebook');

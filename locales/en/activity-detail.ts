@@ -1,6 +1,6 @@
 import type { Entity } from '@/domain/entities';
 import type { AwaitedEvent } from '@/domain/readiness';
-import type { ActivityType, PercentCompleteType, RelationshipType } from '@/domain/records';
+import type { PercentCompleteType } from '@/domain/records';
 
 const historyNouns: Partial<Record<Entity, string>> = {
   activity: 'the activity',
@@ -124,11 +124,6 @@ export const activityDetailText = {
     topLevel: 'Top level',
     wbs: 'WBS',
     type: 'Type',
-    types: {
-      task: 'Task',
-      milestone: 'Milestone',
-      summary: 'Summary',
-    } satisfies Record<ActivityType, string>,
     plannedStart: 'Planned start',
     plannedFinish: 'Planned finish',
     originalDuration: 'Original duration',
@@ -177,12 +172,6 @@ export const activityDetailText = {
     emptyTitle: 'No related activities',
     emptyMessage: 'Nothing in the schedule is linked to this activity.',
     partial: 'Only links to your own activities are shown.',
-    types: {
-      FS: 'Finish to start',
-      SS: 'Start to start',
-      FF: 'Finish to finish',
-      SF: 'Start to finish',
-    } satisfies Record<RelationshipType, string>,
     lag: (duration: string): string => `${duration} lag`,
     lead: (duration: string): string => `${duration} lead`,
   },
