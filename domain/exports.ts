@@ -34,6 +34,6 @@ export function validateXlsxRowCount(rowCount: number): RuleViolation | null {
       };
 }
 
-export function getPayrollFileName({ from, to }: DateRange, format: ExportFormat): string {
-  return `payroll-${from}-to-${to}.${format}`;
+export function getPayrollBaseName({ from, to }: DateRange): string {
+  return `payroll-${from}-to-${to}`;
 }

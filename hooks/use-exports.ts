@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import {
-  getPayrollFileName,
+  getPayrollBaseName,
   MIME_BY_FORMAT,
   type DateRange,
   type ExportFormat,
@@ -23,7 +23,7 @@ import { useSession } from './use-session';
 
 interface ExportFile {
   path: string;
-  fileName: string;
+  baseName: string;
   format: ExportFormat;
 }
 
@@ -46,7 +46,7 @@ async function shareExport(
     await documents.shareDownload({
       url: `${server.api.serverAddress}${file.path}`,
       headers: { Authorization: `Bearer ${server.api.token}` },
-      fileName: file.fileName,
+      fileName: `${file.baseName}.${file.format}`,
       mime: MIME_BY_FORMAT[file.format],
     });
   } catch (cause) {
@@ -67,7 +67,7 @@ function useShareExport<Input>(
 export function useSharePayroll(range: DateRange): UseMutationResult<void, Error, ExportFormat> {
   return useShareExport((format: ExportFormat) => ({
     path: `/exports/payroll?from=${range.from}&to=${range.to}&format=${format}`,
-    fileName: getPayrollFileName(range, format),
+    baseName: getPayrollBaseName(range),
     format,
   }));
 }
@@ -75,7 +75,7 @@ export function useSharePayroll(range: DateRange): UseMutationResult<void, Error
 export function useShareProgress(): UseMutationResult<void, Error, Project> {
   return useShareExport((project: Project) => ({
     path: `/exports/progress/${project.id}`,
-    fileName: `${project.code || project.name}-progress.xlsx`,
+    baseName: `${project.code || project.name}-progress`,
     format: 'xlsx',
   }));
 }

@@ -9,7 +9,6 @@ import { text } from '@/locales';
 import type { GridActivity, PreviousWeek } from '@/store/queries/timesheet-grid';
 import { formatDateRange } from '@/utils/format-date';
 import { formatHours, formatNumberForInput } from '@/utils/format-number';
-import { isSameCell } from '@/utils/hours-drafts';
 
 interface CopyLastWeekSheetProps {
   periodStart: CalendarDate;
@@ -40,7 +39,7 @@ export function CopyLastWeekSheet({
         text: formatNumberForInput(hours),
         isAssigned: true,
       }))
-      .filter((draft) => !drafts.cells.some((cell) => isSameCell(cell, draft)));
+      .filter((draft) => !drafts.cells.some((cell) => cell.day === draft.day));
     void drafts.saveDrafts(copiedDrafts);
     copyRows(week);
   }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { ListCardItem, Stack, useListContentStyle } from '@/components/ui';
@@ -40,6 +40,10 @@ export function Grid(props: GridProps): ReactElement {
   const days = listDays(periodStart, DAYS_PER_WEEK);
   const items: GridItem[] = rows.length > 0 ? [DAY_HEADER, ...rows] : [];
   const selectedIndex = rows.findIndex((row) => row.id === selectedCell?.activityId) + 1;
+
+  // Added rows go to the top.
+  const firstRowId = rows[0]?.id;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [firstRowId]);
 
   // The editor and the keyboard shorten the list, which can hide the selected row.
   function revealSelectedRow(event: LayoutChangeEvent): void {

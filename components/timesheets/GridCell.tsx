@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { MAIN_ACTION_SIZE, RADIUS, type ColorName } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { text } from '@/locales';
 import { formatDateWithWeekday } from '@/utils/format-date';
@@ -10,6 +10,8 @@ import { formatNumber } from '@/utils/format-number';
 import type { HoursCell } from '@/utils/hours-drafts';
 
 const EMPTY_CELL_TEXT = '–';
+/** The gap between cells is padding, so that it belongs to the touch target. */
+const CELL_PADDING = 2;
 
 interface GridCellProps {
   cell: HoursCell;
@@ -17,6 +19,11 @@ interface GridCellProps {
   isSelected: boolean;
   /** Absent in a read-only grid. */
   onPress?: () => void;
+}
+
+/** On a 360 pt screen, seven columns of the minimum touch size extend into the card's padding. */
+export function DayColumns({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.columns}>{children}</View>;
 }
 
 function getCellColors(cell: HoursCell): { fill: ColorName; content: ColorName } {
@@ -73,10 +80,10 @@ export function GridCell({
 }
 
 const styles = StyleSheet.create({
-  // The gap between cells is padding, so that it belongs to the touch target.
-  cell: { flex: 1, padding: 2 },
+  columns: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -CELL_PADDING },
+  cell: { flex: 1, minWidth: MIN_TOUCH_SIZE, padding: CELL_PADDING },
   box: {
-    minHeight: MAIN_ACTION_SIZE - 4,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { Text } from '@/components/ui';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { addDays, type CalendarDate } from '@/domain/dates';
 import { validateDailyTotal } from '@/domain/hours';
 import { useProfile } from '@/hooks/use-profile';
@@ -11,6 +11,7 @@ import { formatDateWithWeekday, formatDayOfMonth, formatWeekday } from '@/utils/
 import { formatHours, formatNumber } from '@/utils/format-number';
 import { getDayTotal, type HoursCell } from '@/utils/hours-drafts';
 
+import { DayColumns } from './GridCell';
 import { Pager } from './Pager';
 
 interface DayTotalsProps {
@@ -21,7 +22,7 @@ interface DayTotalsProps {
 export function DayTotals({ days, cells }: DayTotalsProps): ReactElement {
   const { today } = useProfile();
   return (
-    <Row gap="none" style={styles.header}>
+    <DayColumns>
       {days.map((day) => {
         const total = getDayTotal(cells, day);
         return (
@@ -51,7 +52,7 @@ export function DayTotals({ days, cells }: DayTotalsProps): ReactElement {
           </View>
         );
       })}
-    </Row>
+    </DayColumns>
   );
 }
 
@@ -82,7 +83,12 @@ export function DayPager({ days, cells, day, onChangeDay }: DayPagerProps): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { marginHorizontal: -SPACING.sm, paddingVertical: SPACING.sm },
-  day: { flex: 1, alignItems: 'center', gap: 2 },
+  day: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.sm,
+  },
   pager: { marginHorizontal: -SPACING.md, paddingVertical: SPACING.xs },
 });

@@ -16,7 +16,7 @@ import {
   type HoursCell,
 } from '@/utils/hours-drafts';
 
-import { GridCell } from './GridCell';
+import { DayColumns, GridCell } from './GridCell';
 
 const SINGLE_CELL_WIDTH = 84;
 
@@ -71,29 +71,25 @@ export function GridRow({
   return (
     <Stack gap="xs" style={styles.row}>
       <Row align="flex-start" style={styles.titleRow}>
-        <Row isFlexible isWrapping align="baseline" style={styles.titles}>
-          <Text variant="label" numberOfLines={3} style={styles.shrinking}>
+        <Row isFlexible isWrapping gap="none" align="baseline">
+          <Text variant="label" numberOfLines={3} style={styles.name}>
             {activity.name}
           </Text>
-          <Text variant="caption" numberOfLines={2} style={styles.shrinking}>
+          <Text variant="caption" numberOfLines={2} style={styles.details}>
             {details}
           </Text>
         </Row>
         <Text variant="label">{totalText}</Text>
       </Row>
-      <Row gap="none" style={styles.cells}>
-        {cellElements}
-      </Row>
+      <DayColumns>{cellElements}</DayColumns>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  titleRow: { marginHorizontal: -SPACING.xs, paddingTop: 2 },
-  titles: { rowGap: 0 },
-  shrinking: { flexShrink: 1 },
-  // Seven 44 pt cells need part of the card's padding on a 360 pt screen.
-  cells: { marginHorizontal: -SPACING.sm },
+  titleRow: { paddingTop: 2 },
+  name: { flexShrink: 1, marginRight: SPACING.sm },
+  details: { flexShrink: 1 },
   singleCell: { width: SINGLE_CELL_WIDTH },
 });

@@ -22,7 +22,7 @@ import { TimesheetNotices } from './TimesheetNotices';
 import { TimesheetTitle } from './TimesheetTitle';
 
 /** Below more rows than this, "Add activity" and "Copy last week" would be screens away. */
-const MAX_ROWS_ABOVE_ACTIONS = 4;
+const MAX_ROWS_ABOVE_ACTIONS = 8;
 
 /** The user's own open or rejected timesheet. Each valid value is saved as soon as it is finished. */
 export function TimesheetEditor({ grid }: { grid: TimesheetGrid }): ReactElement {

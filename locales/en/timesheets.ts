@@ -67,7 +67,7 @@ export const timesheetsText = {
     activities: 'Copy activities',
     activitiesAndHours: 'Copy activities and hours',
     summary: (activityCount: number, hours: string): string =>
-      `${formatCount(activityCount, 'activity', 'activities')} with ${hours}. Hours that you already entered this week stay as they are.`,
+      `${formatCount(activityCount, 'activity', 'activities')} with ${hours}. Days that already have hours stay as they are.`,
     empty: 'Last week has no hours to copy.',
     unassigned: (count: number): string =>
       `Left out: ${formatCount(count, 'activity', 'activities')} that you are no longer assigned to.`,

@@ -1,16 +1,12 @@
 import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import { createStreamBody } from '@hono/node-server/utils/stream';
 import { z } from '@hono/zod-openapi';
 
-import {
-  EXPORT_FORMATS,
-  getPayrollFileName,
-  MIME_BY_FORMAT,
-  validateDateRange,
-} from '../../../../domain/exports';
+import { EXPORT_FORMATS, getPayrollBaseName, validateDateRange } from '../../../../domain/exports';
 import type { Dependencies } from '../../dependencies';
+import { createDownloadHeaders } from '../download-headers';
 import { writePayrollCsv } from './payroll-csv';
 import { writePayrollXlsx } from './payroll-xlsx';
 
@@ -45,22 +41,19 @@ export async function createPayrollResponse(
   query: PayrollQuery,
 ): Promise<Response> {
   const { format } = query;
-  const fileName = getPayrollFileName(query, format);
+
   const temporaryDirectory = await mkdtemp(join(tmpdir(), 'workface-payroll-'));
   try {
-    const outputPath = join(temporaryDirectory, fileName);
+    const outputPath = join(temporaryDirectory, 'export');
     await (format === 'csv'
       ? writePayrollCsv(dependencies.database, query, outputPath)
       : writePayrollXlsx(dependencies, query, outputPath));
     const file = await open(outputPath);
     const headers = {
-      'Content-Type':
-        format === 'csv' ? `${MIME_BY_FORMAT.csv}; charset=utf-8` : MIME_BY_FORMAT.xlsx,
+      ...createDownloadHeaders(getPayrollBaseName(query), format),
       'Content-Length': String((await file.stat()).size),
-      'Content-Disposition': `attachment; filename="${fileName}"`,
-      'Cache-Control': 'private, no-store',
     };
-    return new Response(Readable.toWeb(file.createReadStream()), { headers });
+    return new Response(createStreamBody(file.createReadStream()), { headers });
   } finally {
     // The open handle keeps the content readable until the stream closes.
     await rm(temporaryDirectory, { recursive: true, force: true });

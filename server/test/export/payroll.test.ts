@@ -1,0 +1,212 @@
+import readExcelFile from 'read-excel-file/node';
+import { describe, expect, test } from 'vitest';
+
+import { addDays, listDays } from '../../../domain/dates';
+import { useTestServer } from '../support/test-server';
+import { buildDeletion, buildUpdate, getMissingBase } from '../sync/support/changes';
+import { createDevice } from '../sync/support/device';
+import {
+  buildActivity,
+  buildAssignment,
+  buildProject,
+  buildTimeEntry,
+  getTimesheetId,
+} from '../sync/support/factories';
+
+const server = useTestServer();
+const HEADER =
+  'Person,E-mail,Project,Activity ID,Activity,WBS,Day,Hours,Approver,Approved at (UTC)';
+
+let lastMonday = '2027-01-04';
+
+/** A submitted timesheet with 7.5 h on each day and activity, in a week that no other test uses. */
+async function createSubmittedWeek({ activityNames = ['Pour base slab'], dayCount = 1 } = {}) {
+  const monday = (lastMonday = addDays(lastMonday, 7));
+  const planner = createDevice(
+    server.url,
+    await server.createUser({ role: 'planner', name: 'Sam Lee' }),
+  );
+  const member = createDevice(server.url, await server.createUser({ name: 'Müller, José' }));
+  const [project] = await planner.applyAll(buildProject());
+  const activities = await planner.applyAll(
+    activityNames.map((name, index) => buildActivity(project, { name, code: `A${index}` })),
+  );
+  await planner.applyAll(activities.map(({ id }) => buildAssignment(id, member.user.resourceId)));
+  const entries = await member.applyAll(
+    listDays(monday, dayCount).flatMap((day) =>
+      activities.map(({ id }) => buildTimeEntry(member.user, id, 7.5, day)),
+    ),
+  );
+  const timesheet = await member.apply(
+    buildUpdate('timesheet', getMissingBase(getTimesheetId(member.user, monday)), {
+      state: 'submitted',
+      periodStart: monday,
+      confirmedEntries: entries.map(({ id, hours }) => ({ id, hours })),
+    }),
+  );
+
+  function download(format: string, from = monday, to = addDays(monday, 6)) {
+    return planner.request(`/exports/payroll?from=${from}&to=${to}&format=${format}`);
+  }
+
+  async function listCsvLines(from?: string, to?: string) {
+    return (await (await download('csv', from, to)).text()).split('\r\n').slice(1, -1);
+  }
+
+  return { monday, planner, member, activities, timesheet, download, listCsvLines };
+}
+
+async function createApprovedWeek(options?: Parameters<typeof createSubmittedWeek>[0]) {
+  const week = await createSubmittedWeek(options);
+  const timesheet = await week.planner.apply(
+    buildUpdate('timesheet', week.timesheet, { state: 'approved' }),
+  );
+  return { ...week, timesheet };
+}
+
+describe('CSV', () => {
+  test('keeps a name intact, hours numeric and a formula as text', async () => {
+    const { monday, member, timesheet, download } = await createApprovedWeek({
+      activityNames: ['=SUM(A1)'],
+    });
+    const approvedAt = timesheet.reviewedAt.slice(0, 19).replace('T', ' ');
+
+    const content = Buffer.from(await (await download('csv')).arrayBuffer()).toString();
+
+    expect(content).toBe(
+      `\uFEFF${HEADER}\r\n` +
+        `"Müller, José",${member.user.email},Riverside Pump Station,A0,'=SUM(A1),Wet well,${monday},7.5,Sam Lee,${approvedAt}\r\n`,
+    );
+  });
+
+  test('quotes text that another separator or a line break would split', async () => {
+    const { listCsvLines } = await createApprovedWeek({
+      activityNames: ['Slab;=1+1', 'Two\n=lines', '12" pump'],
+    });
+
+    expect(await listCsvLines()).toEqual([
+      expect.stringContaining(',"Slab;=1+1",'),
+      expect.stringContaining(',"Two\n=lines",'),
+      expect.stringContaining(',"12"" pump",'),
+    ]);
+  });
+
+  test('is an attachment that is named after its range', async () => {
+    const { download } = await createSubmittedWeek();
+
+    const response = await download('csv', '2020-01-01', '2020-01-31');
+
+    expect(response.headers.get('Content-Disposition')).toContain(
+      'attachment; filename="payroll-2020-01-01-to-2020-01-31.csv"',
+    );
+    expect(await response.text()).toBe(`${HEADER}\r\n`);
+  });
+});
+
+describe('XLSX', () => {
+  test('has text, number and date cells', async () => {
+    const { monday, member, timesheet, download } = await createApprovedWeek({
+      activityNames: ['=SUM(A1)'],
+    });
+
+    const [{ data }] = await readExcelFile(
+      Buffer.from(await (await download('xlsx')).arrayBuffer()),
+    );
+
+    expect(data).toEqual([
+      HEADER.split(','),
+      [
+        'Müller, José',
+        member.user.email,
+        'Riverside Pump Station',
+        'A0',
+        '=SUM(A1)',
+        'Wet well',
+        new Date(monday),
+        7.5,
+        'Sam Lee',
+        expect.any(Date),
+      ],
+    ]);
+    expect(Math.abs(Number(data[1][9]) - Date.parse(timesheet.reviewedAt))).toBeLessThanOrEqual(
+      1001,
+    );
+  });
+});
+
+describe('the exported rows', () => {
+  test('include both ends of the range and no other day', async () => {
+    const { monday, listCsvLines } = await createApprovedWeek({ dayCount: 4 });
+
+    expect(await listCsvLines(addDays(monday, 1), addDays(monday, 2))).toEqual([
+      expect.stringContaining(`,${addDays(monday, 1)},7.5,`),
+      expect.stringContaining(`,${addDays(monday, 2)},7.5,`),
+    ]);
+  });
+
+  test('leave out a submitted timesheet', async () => {
+    const { listCsvLines } = await createSubmittedWeek();
+
+    expect(await listCsvLines()).toEqual([]);
+  });
+
+  test('leave out an approved timesheet that was rejected afterwards', async () => {
+    const { planner, timesheet, listCsvLines } = await createApprovedWeek();
+
+    await planner.apply(
+      buildUpdate('timesheet', timesheet, { state: 'rejected', reviewerComment: 'Wrong day' }),
+    );
+
+    expect(await listCsvLines()).toEqual([]);
+  });
+
+  test('keep the hours of a deleted activity', async () => {
+    const { planner, activities, listCsvLines } = await createApprovedWeek();
+
+    await planner.apply(buildDeletion('activity', activities[0]));
+
+    expect(await listCsvLines()).toEqual([
+      expect.stringContaining(',Riverside Pump Station,A0,Pour base slab,'),
+    ]);
+  });
+
+  test('span several batches, each entry once', async () => {
+    const { monday, timesheet, listCsvLines } = await createApprovedWeek();
+    await server.database.$client.query(
+      `insert into time_entries (id, version, is_deleted, sequence, timesheet_id, resource_id, activity_id, activity_code, activity_name, day, hours)
+       select gen_random_uuid(), 1, false, 0, $1, $2, gen_random_uuid(), 'B' || number, 'Bulk', $3, 1
+       from generate_series(1, 3999) number`,
+      [timesheet.id, timesheet.resourceId, monday],
+    );
+
+    const lines = await listCsvLines();
+
+    expect(lines).toHaveLength(4000);
+    expect(new Set(lines).size).toBe(4000);
+  });
+});
+
+describe('the request', () => {
+  test.each([
+    ['from=2027-03-08&to=2027-03-07&format=csv', 'The last day must not be before the first day'],
+    ['from=2027-02-30&to=2027-03-07&format=csv', 'Enter the first day'],
+    ['from=0000-01-01&to=2027-03-07&format=csv', 'Enter the first day'],
+    ['from=2027-03-01&format=csv', 'Enter the last day'],
+    ['from=2027-03-01&to=2027-03-07&format=pdf', 'Choose xlsx or csv'],
+  ])('%s is refused with its cause', async (query, expectedMessage) => {
+    const planner = await server.createUser({ role: 'planner' });
+
+    const response = await planner.request(`/exports/payroll?${query}`);
+
+    expect(response.status).toBe(400);
+    expect((await response.json()).message).toContain(expectedMessage);
+  });
+
+  test('needs a planner', async () => {
+    const lead = await server.createUser({ role: 'lead' });
+    const path = '/exports/payroll?from=2027-03-01&to=2027-03-07&format=csv';
+
+    expect((await lead.request(path)).status).toBe(403);
+    expect((await server.request(path)).status).toBe(401);
+  });
+});
