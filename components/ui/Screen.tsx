@@ -82,7 +82,11 @@ export function Screen({
           <View
             style={[
               styles.footer,
-              { backgroundColor: colors.surface, paddingBottom: bottomInset - SPACING.xs },
+              {
+                backgroundColor: colors.surface,
+                borderTopColor: colors.divider,
+                paddingBottom: bottomInset - SPACING.xs,
+              },
             ]}
           >
             <View style={[styles.column, styles.padded]}>
@@ -100,5 +104,5 @@ const styles = StyleSheet.create({
   column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   padded: { gap: SPACING.sm, paddingHorizontal: GUTTER },
   content: { flexGrow: 1 },
-  footer: { paddingTop: SPACING.md, boxShadow: SHADOWS.card },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, boxShadow: SHADOWS.card },
 });
