@@ -1,5 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { Busboy, type BusboyInstance } from '@fastify/busboy';
 
 import { MAX_FILE_BYTES } from '../../../domain/limits';
@@ -94,4 +95,22 @@ export async function openMultipartUpload(
       request.pipe(parser);
     }
   });
+}
+
+/**
+ * Runs `handleUpload`, and then discards whatever it left unread, up to the size limit. Phones read
+ * a reply only after sending the whole body, so an earlier refusal would reach them as a reset.
+ */
+export async function receiveMultipartUpload<Result>(
+  request: IncomingMessage,
+  handleUpload: (upload: MultipartUpload) => Promise<Result>,
+  limit = DEFAULT_LIMIT,
+): Promise<Result> {
+  const upload = await openMultipartUpload(request, limit);
+  try {
+    return await handleUpload(upload);
+  } finally {
+    // A failure of the discarded content does not change the reply.
+    await finished(upload.content.resume()).catch(() => undefined);
+  }
 }

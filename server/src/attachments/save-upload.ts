@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import type { RecordByEntity, RecordFields } from '../../../domain/entities';
 import { validateFileSize, type FileEntity } from '../../../domain/media';
 import { canUpdateActivity, NOT_ASSIGNED } from '../../../domain/permissions';
-import type { User } from '../../../domain/records';
+import type { SyncedRecord, User } from '../../../domain/records';
 import { assertValid, RuleViolationError } from '../../../domain/rule-violation';
 import type { Queryable } from '../db/database';
 import { findRecord } from '../db/record-queries';
@@ -25,8 +25,8 @@ export interface Upload<E extends FileEntity> {
   buildFields(sizeBytes: number): RecordFields<E>;
 }
 
-export interface SavedUpload<E extends FileEntity> {
-  record: RecordByEntity[E];
+export interface SavedUpload {
+  record: SyncedRecord;
   isCreated: boolean;
 }
 
@@ -57,7 +57,7 @@ async function checkUpload<E extends FileEntity>(
 export async function saveUpload<E extends FileEntity>(
   dependencies: Dependencies,
   upload: Upload<E>,
-): Promise<SavedUpload<E>> {
+): Promise<SavedUpload> {
   const { entity, id, user } = upload;
   const { mediaDirectory } = dependencies.config;
   const earlierRecord = await checkUpload(dependencies.database, upload);
@@ -68,15 +68,22 @@ export async function saveUpload<E extends FileEntity>(
   const { fileName, sizeBytes } = await storeFile(mediaDirectory, upload.content);
   try {
     assertValid(validateFileSize(sizeBytes));
-    const saved = await runWriteTransaction(dependencies, { userId: user.id }, async (writer) => {
-      // The transfer can take minutes, during which access can end or a retry can finish first.
-      const record = await checkUpload(writer.database, upload);
-      if (record) {
-        return { record, isCreated: false };
-      }
-      await writer.database.insert(storedFiles).values({ recordId: id, entity, fileName });
-      return { record: writer.create(entity, id, upload.buildFields(sizeBytes)), isCreated: true };
-    });
+    const saved = await runWriteTransaction(
+      dependencies,
+      { userId: user.id },
+      async (writer): Promise<SavedUpload> => {
+        // The transfer can take minutes, during which access can end or a retry can finish first.
+        const record = await checkUpload(writer.database, upload);
+        if (record) {
+          return { record, isCreated: false };
+        }
+        await writer.database.insert(storedFiles).values({ recordId: id, entity, fileName });
+        return {
+          record: writer.create(entity, id, upload.buildFields(sizeBytes)),
+          isCreated: true,
+        };
+      },
+    );
     if (!saved.isCreated) {
       await deleteFile(mediaDirectory, fileName);
     }

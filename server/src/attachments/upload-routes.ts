@@ -6,6 +6,7 @@ import {
   validateDuration,
   type FileEntity,
 } from '../../../domain/media';
+import type { User } from '../../../domain/records';
 import { assertValid } from '../../../domain/rule-violation';
 import { requirePlanner, requireUser } from '../auth/middleware';
 import type { Dependencies } from '../dependencies';
@@ -13,8 +14,8 @@ import { ApiError } from '../http/api-error';
 import { BEARER_SECURITY, describeErrors, describeJsonResponse } from '../http/openapi';
 import { createRouter, type Router } from '../http/router';
 import { recordSchemas } from '../sync/record-schemas';
-import { openMultipartUpload } from './multipart';
-import { saveUpload } from './save-upload';
+import { receiveMultipartUpload, type MultipartUpload } from './multipart';
+import { saveUpload, type SavedUpload } from './save-upload';
 import { attachmentFieldsSchema, documentFieldsSchema, parseFields } from './upload-fields';
 
 function describeUpload(entity: FileEntity, fieldsSchema: z.ZodObject): RouteConfig {
@@ -35,60 +36,72 @@ function describeUpload(entity: FileEntity, fieldsSchema: z.ZodObject): RouteCon
   };
 }
 
+async function saveAttachment(
+  dependencies: Dependencies,
+  user: User,
+  { fields, content }: MultipartUpload,
+): Promise<SavedUpload> {
+  const { id, createdAt, ...values } = parseFields(attachmentFieldsSchema, fields);
+  const { activityId, kind, mime, durationSeconds = null } = values;
+  if (!mime.startsWith(`${kind}/`)) {
+    throw new ApiError(422, 'wrong_media_type', 'This kind of file cannot be attached');
+  }
+  assertValid(validateDuration({ kind, durationSeconds }));
+
+  return saveUpload(dependencies, {
+    entity: 'attachment',
+    id,
+    activityId,
+    user,
+    content,
+    isSameUpload: (attachment) => attachment.createdBy === user.id,
+    buildFields: (sizeBytes) => ({
+      ...values,
+      sizeBytes,
+      durationSeconds,
+      remoteUrl: getDownloadRoute('attachment', id),
+      createdBy: user.id,
+      createdByName: user.name,
+      // A device's clock can be ahead, but no file is captured after it arrives.
+      createdAt: new Date(Math.min(Date.parse(createdAt), Date.now())).toISOString(),
+    }),
+  });
+}
+
+async function saveDocument(
+  dependencies: Dependencies,
+  user: User,
+  { fields, content }: MultipartUpload,
+): Promise<SavedUpload> {
+  const { id, ...values } = parseFields(documentFieldsSchema, fields);
+  return saveUpload(dependencies, {
+    entity: 'document',
+    id,
+    activityId: values.activityId,
+    user,
+    content,
+    isSameUpload: (document) => document.sizeBytes !== null,
+    buildFields: (sizeBytes) => ({ ...values, sizeBytes, url: getDownloadRoute('document', id) }),
+  });
+}
+
 /** The routes bypass `router.openapi()`, whose validation would hold the file in memory. */
 export function createUploadRoutes(dependencies: Dependencies): Router {
   const router = createRouter();
 
   router.openAPIRegistry.registerPath(describeUpload('attachment', attachmentFieldsSchema));
   router.post(getUploadRoute('attachment'), requireUser, async (context) => {
-    const { user } = context.var;
-    const { fields, content } = await openMultipartUpload(context.env.incoming);
-    const {
-      id,
-      durationSeconds = null,
-      createdAt,
-      ...values
-    } = parseFields(attachmentFieldsSchema, fields);
-    if (!values.mime.startsWith(`${values.kind}/`)) {
-      throw new ApiError(422, 'wrong_media_type', 'This kind of file cannot be attached');
-    }
-    assertValid(validateDuration({ kind: values.kind, durationSeconds }));
-
-    const { record, isCreated } = await saveUpload(dependencies, {
-      entity: 'attachment',
-      id,
-      activityId: values.activityId,
-      user,
-      content,
-      isSameUpload: (attachment) => attachment.createdBy === user.id,
-      buildFields: (sizeBytes) => ({
-        ...values,
-        sizeBytes,
-        durationSeconds,
-        remoteUrl: getDownloadRoute('attachment', id),
-        createdBy: user.id,
-        createdByName: user.name,
-        // A device's clock can be ahead, but no file is captured after it arrives.
-        createdAt: new Date(Math.min(Date.parse(createdAt), Date.now())).toISOString(),
-      }),
-    });
+    const { record, isCreated } = await receiveMultipartUpload(context.env.incoming, (upload) =>
+      saveAttachment(dependencies, context.var.user, upload),
+    );
     return context.json(record, isCreated ? 201 : 200);
   });
 
   router.openAPIRegistry.registerPath(describeUpload('document', documentFieldsSchema));
   router.post(getUploadRoute('document'), requirePlanner, async (context) => {
-    const { fields, content } = await openMultipartUpload(context.env.incoming);
-    const { id, ...values } = parseFields(documentFieldsSchema, fields);
-
-    const { record, isCreated } = await saveUpload(dependencies, {
-      entity: 'document',
-      id,
-      activityId: values.activityId,
-      user: context.var.user,
-      content,
-      isSameUpload: (document) => document.sizeBytes !== null,
-      buildFields: (sizeBytes) => ({ ...values, sizeBytes, url: getDownloadRoute('document', id) }),
-    });
+    const { record, isCreated } = await receiveMultipartUpload(context.env.incoming, (upload) =>
+      saveDocument(dependencies, context.var.user, upload),
+    );
     return context.json(record, isCreated ? 201 : 200);
   });
 

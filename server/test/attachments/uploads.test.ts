@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { finished } from 'node:stream/promises';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { MAX_FILE_BYTES } from '../../../domain/limits';
@@ -107,6 +108,16 @@ describe('a repeated id', () => {
 
     expect([fastResponse.status, await slowAttempt.status]).toEqual([201, 200]);
     expect(await listNewFiles()).toHaveLength(1);
+  });
+
+  it('is answered after the whole body is sent, which is when a phone reads the reply', async () => {
+    await uploadFile(site.member, fields);
+    const { stream, status } = beginUpload(server, site.member, fields);
+
+    stream.write(Buffer.alloc(MAX_FILE_BYTES - CONTENT.length));
+    await finished(stream.end(MULTIPART_END), { readable: false });
+
+    expect(await status).toBe(200);
   });
 
   it('does not revive a deleted attachment', async () => {
