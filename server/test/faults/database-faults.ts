@@ -4,22 +4,22 @@ import { vi } from 'vitest';
 import type { Deployment } from '../support/deployment';
 import { runAdminQuery } from '../support/test-database';
 
-const BLOCKER_NAME = 'commit-blocker';
+const BLOCKER_NAME = 'write-blocker';
 const POLL_OPTIONS = { timeout: 30_000, interval: 20 };
 
-/** Stops the next write transaction after it has written its records and before it commits. */
-export async function blockCommits({ testDatabase }: Deployment) {
+/** Stops each transaction at its write to `tableName`. `commits` is a transaction's last write. */
+export async function blockWrites({ testDatabase }: Deployment, tableName: string) {
   const client = new pg.Client({
     connectionString: testDatabase.url,
     application_name: BLOCKER_NAME,
   });
   await client.connect();
-  await client.query('begin; lock table commits in share mode');
+  await client.query(`begin; lock table ${tableName} in share mode`);
   return {
     waitUntilBlocked: () =>
       vi.waitUntil(async () => {
         const { rowCount } = await client.query(
-          `select from pg_locks where relation = 'commits'::regclass and not granted
+          `select from pg_locks where relation = '${tableName}'::regclass and not granted
            and database = (select oid from pg_database where datname = current_database())`,
         );
         return rowCount;

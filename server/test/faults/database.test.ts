@@ -8,7 +8,7 @@ import { runAdminQuery } from '../support/test-database';
 import { buildProgressUpdate } from '../sync/support/changes';
 import { buildNote } from '../sync/support/factories';
 import { createSite } from '../sync/support/site';
-import { blockCommits, dropConnections } from './database-faults';
+import { blockWrites, dropConnections } from './database-faults';
 
 const runCommand = promisify(execFile);
 
@@ -44,7 +44,7 @@ test('a push whose connection drops fails whole, and its resend applies once', a
   const deployment = await startDeployment();
   const { member, activity } = await createSite(await deployment.startServer());
   const changes = [buildProgressUpdate(activity, 60)];
-  const blocker = await blockCommits(deployment);
+  const blocker = await blockWrites(deployment, 'commits');
   const pushPromise = member.postJson('/sync', { deviceId: member.deviceId, changes });
   await blocker.waitUntilBlocked();
 

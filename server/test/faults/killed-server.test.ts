@@ -8,7 +8,7 @@ import { startDeployment } from '../support/deployment';
 import { buildProgressUpdate } from '../sync/support/changes';
 import { buildTimeEntry } from '../sync/support/factories';
 import { createSite } from '../sync/support/site';
-import { blockCommits } from './database-faults';
+import { blockWrites } from './database-faults';
 
 test('an edit that was acknowledged before a kill is there after the restart', async () => {
   const server = await (await startDeployment()).startServer();
@@ -26,7 +26,7 @@ test('a push that a kill interrupts is applied once after a resend', async () =>
   const server = await deployment.startServer();
   const { member, activity } = await createSite(server);
   const changes = [buildProgressUpdate(activity, 60), buildTimeEntry(member.user, activity.id, 8)];
-  const blocker = await blockCommits(deployment);
+  const blocker = await blockWrites(deployment, 'commits');
   const pushPromise = member.push(changes);
   await blocker.waitUntilBlocked();
 
@@ -63,7 +63,7 @@ test('SIGTERM lets a push in progress finish, then exits with 0', async () => {
   const deployment = await startDeployment();
   const server = await deployment.startServer();
   const { member, activity } = await createSite(server);
-  const blocker = await blockCommits(deployment);
+  const blocker = await blockWrites(deployment, 'commits');
   const pushPromise = member.pushOne(buildProgressUpdate(activity, 60));
   await blocker.waitUntilBlocked();
 
