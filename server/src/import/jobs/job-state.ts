@@ -22,9 +22,10 @@ export interface ImportPreview {
   isRenewed: boolean;
 }
 
+export type RunningStateName = 'previewing' | 'applying';
+
 export type JobState =
-  | { name: 'previewing' }
-  | { name: 'applying' }
+  | { name: RunningStateName }
   | { name: 'encoding_required'; choices: EncodingChoice[] }
   | { name: 'previewed'; preview: ImportPreview }
   | { name: 'applied'; projects: ProjectPreview[] }

@@ -5,7 +5,7 @@ import type { Queryable } from '../../db/database';
 import { importJobs } from '../../db/schema/imports';
 import { getTimeFromNow } from '../../db/time-from-now';
 import type { Dependencies } from '../../dependencies';
-import type { ImportChoices, JobState } from './job-state';
+import type { ImportChoices, JobState, RunningStateName } from './job-state';
 
 const HEARTBEAT_TIMEOUT_SECONDS = 30;
 const RETENTION_SECONDS = 24 * 60 * 60;
@@ -53,7 +53,7 @@ export async function findJob(database: Queryable, id: string): Promise<ImportJo
 export async function claimJob(
   database: Queryable,
   id: string,
-  name: 'previewing' | 'applying',
+  name: RunningStateName,
   choices: ImportChoices,
 ): Promise<boolean> {
   const { rowCount } = await database

@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { getFilePath } from '../../attachments/file-storage';
 import type { Dependencies } from '../../dependencies';
 import { IMPORT_WORKER_URL } from '../worker-url';
-import type { ImportChoices } from './job-state';
+import type { ImportChoices, RunningStateName } from './job-state';
 import { claimJob, getUploadDirectory, INTERRUPTED_STATE, updateRunningJob } from './job-store';
 
 const HEARTBEAT_INTERVAL_MS = 500;
@@ -11,7 +11,7 @@ const HEARTBEAT_INTERVAL_MS = 500;
 export async function startJob(
   { config, database, logger }: Dependencies,
   jobId: string,
-  step: 'previewing' | 'applying',
+  step: RunningStateName,
   choices: ImportChoices,
 ): Promise<void> {
   if (!(await claimJob(database, jobId, step, choices))) {
