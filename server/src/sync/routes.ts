@@ -16,6 +16,7 @@ import { pullChanges } from './pull/pull-changes';
 import { parsePushRequest } from './push/parse-request';
 import { patchSchemas } from './push/patch-schemas';
 import { pushChanges } from './push/push-changes';
+import { PushQueue } from './push/push-queue';
 
 const pushRoute: RouteConfig = {
   method: 'post',
@@ -46,6 +47,8 @@ const pullRoute: RouteConfig = {
  * change, and a pull's reply arrives from PostgreSQL as JSON text.
  */
 export function createSyncRoutes(dependencies: Dependencies): Router {
+  const { database } = dependencies;
+  const pushQueue = new PushQueue(dependencies);
   const router = createRouter();
   router.openAPIRegistry.registerPath(pushRoute);
   router.openAPIRegistry.registerPath(pullRoute);
@@ -55,13 +58,13 @@ export function createSyncRoutes(dependencies: Dependencies): Router {
   }
 
   router.post('/sync', requireUser, limitBody(MAX_PUSH_BYTES), async (context) => {
-    const request = parsePushRequest(await context.req.text());
-    return context.json({ results: await pushChanges(dependencies, context.var.user, request) });
+    const push = { ...parsePushRequest(await context.req.text()), user: context.var.user };
+    return context.json({ results: await pushChanges(database, pushQueue, push) });
   });
 
   router.get('/changes', requireUser, async (context) => {
     const since = context.req.query('since');
-    const json = await pullChanges(dependencies.database, context.var.user.id, since);
+    const json = await pullChanges(database, context.var.user.id, since);
     return context.body(json, 200, {
       'Content-Type': 'application/json',
       'Cache-Control': 'no-store',

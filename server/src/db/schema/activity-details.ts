@@ -1,4 +1,13 @@
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ATTACHMENT_KINDS, UDF_TYPES } from '../../../../domain/records';
 import { isoTimestamp, syncedColumns } from '../columns';
 
@@ -9,7 +18,7 @@ export const codeTypes = pgTable(
     name: text().notNull(),
     values: text().array().notNull(),
   },
-  (table) => [index().on(table.sequence)],
+  (table) => [uniqueIndex().on(table.sequence)],
 );
 
 export const udfDefs = pgTable(
@@ -19,7 +28,7 @@ export const udfDefs = pgTable(
     name: text().notNull(),
     type: text({ enum: UDF_TYPES }).notNull(),
   },
-  (table) => [index().on(table.sequence)],
+  (table) => [uniqueIndex().on(table.sequence)],
 );
 
 export const steps = pgTable(
@@ -34,7 +43,7 @@ export const steps = pgTable(
     percent: integer().notNull(),
     completed: boolean().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.activityId)],
+  (table) => [uniqueIndex().on(table.sequence), index().on(table.activityId)],
 );
 
 export const activityCodes = pgTable(
@@ -45,7 +54,7 @@ export const activityCodes = pgTable(
     codeTypeId: uuid().notNull(),
     value: text().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.activityId)],
+  (table) => [uniqueIndex().on(table.sequence), index().on(table.activityId)],
 );
 
 export const udfValues = pgTable(
@@ -56,7 +65,7 @@ export const udfValues = pgTable(
     udfId: uuid().notNull(),
     value: text().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.activityId)],
+  (table) => [uniqueIndex().on(table.sequence), index().on(table.activityId)],
 );
 
 export const notebookTopics = pgTable(
@@ -67,7 +76,7 @@ export const notebookTopics = pgTable(
     topic: text().notNull(),
     body: text().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.activityId)],
+  (table) => [uniqueIndex().on(table.sequence), index().on(table.activityId)],
 );
 
 export const documents = pgTable(
@@ -80,7 +89,7 @@ export const documents = pgTable(
     mime: text().notNull(),
     sizeBytes: integer(),
   },
-  (table) => [index().on(table.sequence), index().on(table.activityId)],
+  (table) => [uniqueIndex().on(table.sequence), index().on(table.activityId)],
 );
 
 export const attachments = pgTable(
@@ -97,7 +106,7 @@ export const attachments = pgTable(
     createdByName: text().notNull(),
     createdAt: isoTimestamp().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.activityId)],
+  (table) => [uniqueIndex().on(table.sequence), index().on(table.activityId)],
 );
 
 export const stars = pgTable(
@@ -107,5 +116,9 @@ export const stars = pgTable(
     activityId: uuid().notNull(),
     userId: uuid().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.activityId), index().on(table.userId)],
+  (table) => [
+    uniqueIndex().on(table.sequence),
+    index().on(table.activityId),
+    index().on(table.userId),
+  ],
 );

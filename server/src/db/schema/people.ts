@@ -20,7 +20,7 @@ export const users = pgTable(
     isLicenseActive: boolean().notNull(),
   },
   (table) => [
-    index().on(table.sequence),
+    uniqueIndex().on(table.sequence),
     index().on(table.resourceId),
     index().on(table.role),
     uniqueIndex().on(table.email),
@@ -35,5 +35,5 @@ export const resources = pgTable(
     code: text().notNull(),
     type: text({ enum: RESOURCE_TYPES }).notNull(),
   },
-  (table) => [index().on(table.sequence)],
+  (table) => [uniqueIndex().on(table.sequence)],
 );

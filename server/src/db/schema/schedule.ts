@@ -6,6 +6,7 @@ import {
   integer,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import {
@@ -30,7 +31,7 @@ export const projects = pgTable(
     hoursPerDay: doublePrecision().notNull(),
     isArchived: boolean().notNull(),
   },
-  (table) => [index().on(table.sequence)],
+  (table) => [uniqueIndex().on(table.sequence)],
 );
 
 export const wbsNodes = pgTable(
@@ -43,7 +44,11 @@ export const wbsNodes = pgTable(
     name: text().notNull(),
     seq: integer().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.projectId), index().on(table.parentId)],
+  (table) => [
+    uniqueIndex().on(table.sequence),
+    index().on(table.projectId),
+    index().on(table.parentId),
+  ],
 );
 
 export const activities = pgTable(
@@ -75,7 +80,7 @@ export const activities = pgTable(
     updatedAt: isoTimestamp().notNull(),
   },
   (table) => [
-    index().on(table.sequence),
+    uniqueIndex().on(table.sequence),
     index().on(table.projectId),
     index().on(table.wbsId),
     // A B-tree refuses a key longer than about 2,700 bytes.
@@ -95,7 +100,7 @@ export const assignments = pgTable(
     actualFinish: date(),
   },
   (table) => [
-    index().on(table.sequence),
+    uniqueIndex().on(table.sequence),
     index().on(table.activityId),
     index().on(table.resourceId),
   ],
@@ -117,7 +122,7 @@ export const assignmentRules = pgTable(
     wbsId: uuid(),
     sourceResourceId: uuid(),
   },
-  (table) => [index().on(table.sequence)],
+  (table) => [uniqueIndex().on(table.sequence)],
 );
 
 export const relationships = pgTable(
@@ -130,7 +135,7 @@ export const relationships = pgTable(
     lagHours: doublePrecision().notNull(),
   },
   (table) => [
-    index().on(table.sequence),
+    uniqueIndex().on(table.sequence),
     index().on(table.predecessorId),
     index().on(table.successorId),
   ],

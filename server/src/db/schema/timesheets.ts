@@ -1,4 +1,12 @@
-import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { TIMESHEET_STATES } from '../../../../domain/records';
 import { isoTimestamp, syncedColumns } from '../columns';
 
@@ -17,7 +25,7 @@ export const timesheets = pgTable(
     reviewedByName: text(),
     reviewedAt: isoTimestamp(),
   },
-  (table) => [index().on(table.sequence), index().on(table.resourceId, table.sequence)],
+  (table) => [uniqueIndex().on(table.sequence), index().on(table.resourceId, table.sequence)],
 );
 
 export const timeEntries = pgTable(
@@ -33,7 +41,7 @@ export const timeEntries = pgTable(
     hours: doublePrecision().notNull(),
   },
   (table) => [
-    index().on(table.sequence),
+    uniqueIndex().on(table.sequence),
     index().on(table.resourceId, table.sequence),
     index().on(table.timesheetId),
     index().on(table.activityId),

@@ -35,6 +35,10 @@ const envelopeSchema = pushRequestSchema.extend({ changes: z.array(z.unknown()) 
 const reportedIdSchema = z.object({ id: z.string() });
 const targetSchema = changeSchema.pick({ entity: true, entityId: true });
 
+export function getTargetKey(target: ChangeTarget | null): string {
+  return target ? `${target.entity}/${target.entityId}` : '';
+}
+
 /** The message is stored, so a field name from the request is shortened and escaped. */
 export function describeSchemaError(error: z.ZodError): RuleViolation {
   const [issue] = error.issues;

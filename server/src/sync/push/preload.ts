@@ -27,14 +27,14 @@ function listTargetIds(changes: readonly Change[], entity: Entity): string[] {
   return changes.filter((change) => change.entity === entity).map((change) => change.entityId);
 }
 
-/** Loads the actor, each change's record, and the records that the patches refer to. */
+/** Loads the users, each change's record, and the records that the patches refer to. */
 export async function preloadFromPatches(
   records: RecordCache,
-  userId: string,
+  userIds: string[],
   changes: readonly Change[],
 ): Promise<void> {
   const patches: FieldValues[] = changes.map(({ patch }) => ({ ...patch }));
-  const idsByEntity = new Map<Entity, string[]>([['user', [userId]]]);
+  const idsByEntity = new Map<Entity, string[]>([['user', userIds]]);
   const addIds = (entity: Entity, ids: string[]): void => {
     idsByEntity.set(entity, [...(idsByEntity.get(entity) ?? []), ...ids]);
   };

@@ -5,8 +5,8 @@ import type { RecordPatch, RecordWriter } from '../write/record-writer';
 type RecordMaps = { [E in Entity]?: Map<string, RecordByEntity[E]> };
 
 /**
- * The records that one push reads and writes. Each lookup queries PostgreSQL at most once, and sees
- * the push's earlier writes although the writer still buffers them.
+ * The records that one transaction of pushes reads and writes. Each lookup queries PostgreSQL at most once, and sees
+ * earlier writes although the writer still buffers them.
  */
 export class RecordCache {
   private readonly recordMaps: RecordMaps = {};
@@ -100,7 +100,8 @@ export class RecordCache {
     this.update(entity, current, { ...current, isDeleted: true });
   }
 
-  private store<E extends Entity>(entity: E, record: RecordByEntity[E]): RecordByEntity[E] {
+  /** Replaces the cached copy of a record that was written past the cache. */
+  store<E extends Entity>(entity: E, record: RecordByEntity[E]): RecordByEntity[E] {
     this.getRecordMap(entity).set(record.id, record);
     return record;
   }

@@ -4,7 +4,10 @@ import type { Queryable } from '../../db/database';
 import { changeResults } from '../../db/schema/sync';
 import { idSchema } from '../field-schemas';
 
-export type Outcome = Omit<typeof changeResults.$inferSelect, 'userId' | 'changeId'>;
+type ResultRow = typeof changeResults.$inferSelect;
+
+export type ResultKey = Pick<ResultRow, 'userId' | 'changeId'>;
+export type Outcome = Omit<ResultRow, keyof ResultKey>;
 
 export const OK_OUTCOME: Outcome = {
   status: 'ok',
@@ -22,33 +25,51 @@ export function createRejectedOutcome({ code, message }: RuleViolation): Outcome
 }
 
 /** A change without a valid id is rejected every time, so its outcome needs no storing. */
-function isStorableId(changeId: string): boolean {
+function isStorable({ changeId }: ResultKey): boolean {
   return idSchema.safeParse(changeId).success;
 }
 
-export async function selectStoredOutcomes(
-  database: Queryable,
-  userId: string,
-  changeIds: readonly string[],
-): Promise<Map<string, Outcome>> {
-  const { rows } = await database.$client.query<Outcome & { changeId: string }>({
-    name: 'select-change-results',
-    text: `
-      select change_id as "changeId", status, error_code as "errorCode",
-        error_message as "errorMessage", changed_by as "changedBy"
-      from change_results where user_id = $1 and change_id = any($2)`,
-    values: [userId, changeIds.filter(isStorableId)],
-  });
-  return new Map(rows.map(({ changeId, ...outcome }) => [changeId, outcome]));
+function formatKey({ userId, changeId }: ResultKey): string {
+  return `${userId}/${changeId}`;
 }
 
-export function storeOutcomes(
-  database: Queryable,
-  userId: string,
-  outcomesById: ReadonlyMap<string, Outcome>,
-): Promise<void> {
-  const rows = [...outcomesById]
-    .filter(([changeId]) => isStorableId(changeId))
-    .map(([changeId, outcome]) => ({ userId, changeId, ...outcome }));
-  return insertRows(database, changeResults, rows);
+/** The stored and the new outcomes of the changes in one transaction. */
+export class StoredResults {
+  private readonly outcomesByKey = new Map<string, Outcome>();
+  private readonly newRows: ResultRow[] = [];
+
+  constructor(private readonly database: Queryable) {}
+
+  async load(keys: readonly ResultKey[]): Promise<void> {
+    const storableKeys = keys.filter(isStorable);
+    // `limit` keeps the lookup an index probe per key, even in a plan made while the table was small.
+    const { rows } = await this.database.$client.query<ResultRow>({
+      name: 'select-change-results',
+      text: `
+        select user_id as "userId", change_id as "changeId", status, error_code as "errorCode",
+          error_message as "errorMessage", changed_by as "changedBy"
+        from unnest($1::uuid[], $2::uuid[]) as input(input_user_id, input_change_id),
+        lateral (
+          select * from change_results
+          where user_id = input_user_id and change_id = input_change_id limit 1
+        ) result`,
+      values: [storableKeys.map((key) => key.userId), storableKeys.map((key) => key.changeId)],
+    });
+    rows.forEach((row) => this.outcomesByKey.set(formatKey(row), row));
+  }
+
+  find(key: ResultKey): Outcome | undefined {
+    return this.outcomesByKey.get(formatKey(key));
+  }
+
+  add(key: ResultKey, outcome: Outcome): void {
+    if (isStorable(key)) {
+      this.outcomesByKey.set(formatKey(key), outcome);
+      this.newRows.push({ ...outcome, ...key });
+    }
+  }
+
+  save(): Promise<void> {
+    return insertRows(this.database, changeResults, this.newRows);
+  }
 }

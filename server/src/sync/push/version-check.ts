@@ -1,8 +1,7 @@
 import type { SyncedRecord } from '../../../../domain/records';
-import type { Queryable } from '../../db/database';
 import type { ChangedBy } from '../../db/schema/sync';
 import { CHANGED_AT_SQL } from '../history/history-queries';
-import type { Author } from '../write/record-writer';
+import type { RecordWriter } from '../write/record-writer';
 import type { Change } from './parse-request';
 import type { RecordCache } from './record-cache';
 
@@ -47,8 +46,7 @@ function isBasedOn(change: Change, record: SyncedRecord): boolean {
  * that the push adds comes from the same device and cannot cause a conflict.
  */
 export async function findStaleChanges(
-  database: Queryable,
-  author: Author,
+  writer: RecordWriter,
   records: RecordCache,
   changes: readonly Change[],
 ): Promise<Map<string, ChangedBy | null>> {
@@ -61,6 +59,9 @@ export async function findStaleChanges(
   if (bases.length === 0) {
     return new Map();
   }
+  // The history must include the versions from earlier pushes in this transaction.
+  await writer.flush();
+  const { database, author } = writer;
   const { rows } = await database.$client.query<StaleBaseRow>({
     name: 'select-stale-bases',
     text: STALE_BASES_SQL,

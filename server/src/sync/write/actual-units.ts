@@ -1,3 +1,4 @@
+import type { Assignment } from '../../../../domain/records';
 import { calculateActualUnits } from '../../../../domain/timesheets';
 import { selectRecords } from '../../db/record-queries';
 import type { RecordWriter } from './record-writer';
@@ -32,14 +33,14 @@ const SELECT_UNITS_SQL = `
 
 /**
  * Flushes the writer, then corrects `actualUnits` of these activities' assignments from the stored
- * imported units and approved hours. No version changes.
+ * imported units and approved hours. No version changes. Returns the corrected assignments.
  */
 export async function recalculateActualUnits(
   writer: RecordWriter,
   activityIds: readonly string[],
-): Promise<void> {
+): Promise<Assignment[]> {
   if (activityIds.length === 0) {
-    return;
+    return [];
   }
   await writer.flush();
   const { rows } = await writer.database.$client.query<UnitsRow>(SELECT_UNITS_SQL, [activityIds]);
@@ -51,8 +52,8 @@ export async function recalculateActualUnits(
   const assignments = await selectRecords(writer.database, 'assignment', 'id', [
     ...unitsById.keys(),
   ]);
-  for (const assignment of assignments) {
+  return assignments.map((assignment) => {
     const actualUnits = unitsById.get(assignment.id) ?? assignment.actualUnits;
-    writer.updateWithoutVersion('assignment', assignment, { actualUnits });
-  }
+    return writer.updateWithoutVersion('assignment', assignment, { actualUnits });
+  });
 }

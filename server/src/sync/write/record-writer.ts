@@ -42,7 +42,8 @@ export class RecordWriter {
   constructor(
     /** For reads under the write lock, and for tables that are not synced. */
     readonly database: Queryable,
-    private readonly author: Author,
+    /** The author of the writes that follow. */
+    public author: Author,
     public lastSequence: number,
   ) {}
 
