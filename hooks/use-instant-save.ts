@@ -1,3 +1,4 @@
+import { text } from '@/locales';
 import type { StoreContext } from '@/store/store-context';
 import { formatErrorCause } from '@/utils/format-text';
 
@@ -5,17 +6,26 @@ import { useLocalMutation } from './use-local-mutation';
 import { useSavedFeedback } from './use-saved-feedback';
 import { useToast } from './use-toast';
 
+/** With `undoInput`, the toast that confirms the save has an Undo action, which saves that. */
+export type InstantSave<Input> = (input: Input, undoInput?: Input) => void;
+
 /** For a control that saves on each change and has no form to show an error in. */
 export function useInstantSave<Input>(
   mutation: (context: StoreContext, input: Input) => Promise<void>,
-): (input: Input) => void {
+): InstantSave<Input> {
   const { mutateAsync } = useLocalMutation(mutation);
   const showSavedFeedback = useSavedFeedback();
   const showToast = useToast();
-  return (input) => {
+
+  function save(input: Input, undoInput?: Input): void {
+    const action = undoInput
+      ? { label: text.common.undo, onPress: () => save(undoInput) }
+      : undefined;
     mutateAsync(input).then(
-      () => showSavedFeedback(),
+      () => showSavedFeedback({ action }),
       (error: Error) => showToast({ message: formatErrorCause(error), icon: 'alert-circle' }),
     );
-  };
+  }
+
+  return save;
 }

@@ -10,7 +10,8 @@ import { useInstantSave } from './use-instant-save';
 
 export function useToggleStep(): (step: Step) => void {
   const savePercent = useInstantSave(saveStepPercent);
-  return (step) => savePercent({ step, percent: step.completed ? 0 : 100 });
+  return (step) =>
+    savePercent({ step, percent: step.completed ? 0 : 100 }, { step, percent: step.percent });
 }
 
 export interface StepForm {

@@ -10,7 +10,7 @@ import {
   Skeleton,
 } from '@/components/ui';
 import type { CodeType } from '@/domain/records';
-import { useActivityFields, useSaveCode } from '@/hooks/use-activity-fields';
+import { useActivityFields, useSetCode } from '@/hooks/use-activity-fields';
 import { text } from '@/locales';
 import type { ActivityField } from '@/store/queries/activity-fields';
 
@@ -30,27 +30,18 @@ function CodeRow({
   field,
   isEditable,
 }: ActivityFieldListProps & { field: ActivityField<CodeType> }): ReactElement {
-  const saveCode = useSaveCode();
-  const { definition, value, base } = field;
-  // The saved value stays visible after a planner removes it from the code's values.
-  const values = new Set([...definition.values, ...(value === null ? [] : [value])]);
-
-  function saveValue(nextValue: string | null): void {
-    if (nextValue !== value) {
-      saveCode({ activityId, definitionId: definition.id, value: nextValue, base });
-    }
-  }
-
+  const setValue = useSetCode(activityId, field);
+  const { definition, value } = field;
   return (
     <Dropdown
       variant="row"
       label={definition.name}
       placeholder={text.common.notSet}
-      options={[...values].map((option) => ({ value: option, label: option }))}
+      options={definition.values.map((option) => ({ value: option, label: option }))}
       value={value}
       isDisabled={!isEditable}
-      onChange={saveValue}
-      onClear={() => saveValue(null)}
+      onChange={setValue}
+      onClear={() => setValue(null)}
     />
   );
 }

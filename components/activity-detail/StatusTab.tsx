@@ -58,8 +58,8 @@ export function StatusTab({
           onShowAll={onShowRelated}
         />
       )}
-      {hasFullAccess && <ResourceList detail={detail} />}
       <LogHoursCard activityId={activity.id} />
+      {hasFullAccess && <ResourceList detail={detail} />}
     </>
   );
 }

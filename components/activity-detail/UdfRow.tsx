@@ -13,7 +13,7 @@ import {
 import { SIGNED_NUMBER_KEYBOARD } from '@/constants/keyboards';
 import { isCalendarDate } from '@/domain/dates';
 import type { UdfDef } from '@/domain/records';
-import { useSaveUdfForm, useSaveUdfValue } from '@/hooks/use-activity-fields';
+import { useSaveUdfForm, useSetUdfValue } from '@/hooks/use-activity-fields';
 import { text } from '@/locales';
 import type { ActivityField } from '@/store/queries/activity-fields';
 import { formatUdfInput, parseUdfInput, validateUdfInput } from '@/utils/udf-input';
@@ -102,15 +102,9 @@ function UdfTextRow({ activityId, field, isEditable }: UdfRowProps): ReactElemen
 
 /** The input that fits the type of a user-defined field. */
 export function UdfRow(props: UdfRowProps): ReactElement {
-  const saveUdfValue = useSaveUdfValue();
   const { activityId, field, isEditable } = props;
-  const { definition, value, base } = field;
-
-  function saveValue(nextValue: string | null): void {
-    if (nextValue !== value) {
-      saveUdfValue({ activityId, definitionId: definition.id, value: nextValue, base });
-    }
-  }
+  const { definition, value } = field;
+  const setValue = useSetUdfValue(activityId, field);
 
   switch (definition.type) {
     case 'text':
@@ -123,8 +117,8 @@ export function UdfRow(props: UdfRowProps): ReactElement {
           label={definition.name}
           value={value !== null && isCalendarDate(value) ? value : null}
           isDisabled={!isEditable}
-          onChange={saveValue}
-          onClear={() => saveValue(null)}
+          onChange={setValue}
+          onClear={() => setValue(null)}
         />
       );
     case 'bool':
@@ -133,7 +127,7 @@ export function UdfRow(props: UdfRowProps): ReactElement {
           title={definition.name}
           value={value === 'true'}
           isDisabled={!isEditable}
-          onChange={(isOn) => saveValue(String(isOn))}
+          onChange={(isOn) => setValue(String(isOn))}
         />
       );
   }

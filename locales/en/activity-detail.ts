@@ -42,7 +42,7 @@ export const activityDetailText = {
   },
   notices: {
     missingTitle: 'This activity is no longer available',
-    missingMessage: 'It was deleted, or you are no longer assigned to it.',
+    missingMessage: 'It was deleted or assigned to someone else.',
     goBack: 'Go back',
     notAssigned: 'Read-only: you are not assigned to this activity',
     notAssignedDetail: 'You see it because it is linked to your work.',
@@ -72,7 +72,7 @@ export const activityDetailText = {
     reset: 'Saving clears the actual dates and the percent.',
     changedElsewhere: 'Someone else updated this activity',
     changedElsewhereDetail: (progress: string): string =>
-      `It is now: ${progress}. If you save, you choose between the two updates in Sync.`,
+      `${progress}. If you save, Sync asks which update to keep.`,
     useTheirs: 'Use theirs',
     discardMessage: 'Your status update has not been saved.',
   },
@@ -93,7 +93,7 @@ export const activityDetailText = {
     remaining: (units: string): string => `${units} remaining`,
     started: (date: string): string => `started ${date}`,
     finished: (date: string): string => `finished ${date}`,
-    actualUnits: (units: string): string => `${units} so far`,
+    actualUnits: (units: string): string => `Actual units: ${units}`,
     remainingUnits: 'Remaining units',
     readOnly: 'Read-only',
     leadOnly: 'Only a lead or a planner can update other resources.',
@@ -114,7 +114,7 @@ export const activityDetailText = {
     noDescription: 'This step has no description.',
     save: 'Save step',
     missingTitle: 'This step is no longer available',
-    missingMessage: 'It was deleted, or you are no longer assigned to its activity.',
+    missingMessage: 'It was deleted, or its activity was reassigned.',
   },
   details: {
     pinnedLocation: 'Pinned location',

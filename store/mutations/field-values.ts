@@ -1,8 +1,13 @@
+import { eq } from 'drizzle-orm';
+
+import { validateCodeValue, validateUdfValue } from '@/domain/definitions';
 import { getActivityCodeKey, getUdfValueKey } from '@/domain/natural-keys';
+import { assertValid } from '@/domain/rule-violation';
+import { codeTypes, udfDefs } from '@/store/database/schema/records';
 import { getNaturalId } from '@/store/natural-ids';
 import type { StoreContext } from '@/store/store-context';
 
-import { requireEditableActivity } from './editable-activity';
+import { requireEditableActivity, requireRow } from './editable-activity';
 import {
   createDeleteEdit,
   createPutEdit,
@@ -38,10 +43,24 @@ export function createUdfValueEdit(input: FieldValueInput): RecordEdit {
 
 export async function saveCode(context: StoreContext, input: FieldValueInput): Promise<void> {
   await requireEditableActivity(context, input.activityId);
+  if (input.value !== null) {
+    const [codeType] = await context.database
+      .select()
+      .from(codeTypes)
+      .where(eq(codeTypes.id, input.definitionId));
+    assertValid(validateCodeValue(input.value, requireRow(codeType).values));
+  }
   await saveEdits(context, [createCodeEdit(input)]);
 }
 
 export async function saveUdfValue(context: StoreContext, input: FieldValueInput): Promise<void> {
   await requireEditableActivity(context, input.activityId);
+  if (input.value !== null) {
+    const [udfDef] = await context.database
+      .select()
+      .from(udfDefs)
+      .where(eq(udfDefs.id, input.definitionId));
+    assertValid(validateUdfValue(requireRow(udfDef).type, input.value));
+  }
   await saveEdits(context, [createUdfValueEdit(input)]);
 }

@@ -37,6 +37,20 @@ describe('Steps', () => {
     );
   });
 
+  it('restores the percent of a step with Undo', async () => {
+    const member = await renderStepsTab({ name: 'Set forms', percent: 50 });
+    await user.press(await screen.findByRole('checkbox', { name: 'Set forms' }));
+    await waitFor(async () =>
+      expect(await member.listRecords('step')).toMatchObject([{ percent: 100 }]),
+    );
+
+    await pressButton('Undo');
+
+    await waitFor(async () =>
+      expect(await member.listRecords('step')).toMatchObject([{ percent: 50 }]),
+    );
+  });
+
   it('shows the description in Step Details', async () => {
     await renderStepsTab({ name: 'Set forms', description: 'Tie every 300 mm.' });
 
