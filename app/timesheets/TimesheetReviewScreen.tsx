@@ -5,7 +5,7 @@ import { ApproveButton } from '@/components/timesheets/approvals/ApproveButton';
 import { RejectSheet } from '@/components/timesheets/approvals/RejectSheet';
 import { GridBoundary } from '@/components/timesheets/GridBoundary';
 import { ReadOnlyTimesheet } from '@/components/timesheets/ReadOnlyTimesheet';
-import { Button, Row } from '@/components/ui';
+import { Button, Row, Stack } from '@/components/ui';
 import type { Timesheet } from '@/domain/records';
 import { isTimesheetEditable } from '@/domain/timesheets';
 import { useProfile } from '@/hooks/use-profile';
@@ -33,13 +33,14 @@ export function TimesheetReviewScreen({
     const isApproved = timesheet.state === 'approved';
     return (
       <Row align="flex-end">
-        <Button
-          isFlexible
-          variant="secondary"
-          icon="arrow-undo-outline"
-          label={isApproved ? approvals.rejectToCorrect : approvals.reject}
-          onPress={() => setTimesheetToReject(timesheet)}
-        />
+        <Stack isFlexible>
+          <Button
+            variant="secondary"
+            icon="arrow-undo-outline"
+            label={isApproved ? approvals.rejectToCorrect : approvals.reject}
+            onPress={() => setTimesheetToReject(timesheet)}
+          />
+        </Stack>
         {!isApproved && (
           <ApproveButton
             isFlexible

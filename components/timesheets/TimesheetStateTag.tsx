@@ -13,13 +13,20 @@ export interface StateAppearance {
   icon: IconName;
 }
 
-export const APPEARANCE_BY_STATE: Record<TimesheetState | 'overdue', StateAppearance> = {
+const APPEARANCE_BY_STATE: Record<TimesheetState | 'overdue', StateAppearance> = {
   open: { label: text.timesheets.state.open, tone: 'neutral', icon: 'ellipse-outline' },
   submitted: { label: text.timesheets.state.submitted, tone: 'info', icon: 'paper-plane' },
   approved: { label: text.timesheets.state.approved, tone: 'success', icon: 'checkmark' },
   rejected: { label: text.timesheets.state.rejected, tone: 'error', icon: 'arrow-undo' },
   overdue: { label: text.timesheets.overdue, tone: 'error', icon: 'alert-circle' },
 };
+
+export function getStateAppearance({
+  state,
+  isOverdue,
+}: Pick<TimesheetSummary, 'state' | 'isOverdue'>): StateAppearance {
+  return APPEARANCE_BY_STATE[isOverdue && state === 'open' ? 'overdue' : state];
+}
 
 export function useStateAppearance(timesheet: TimesheetSummary): StateAppearance {
   const canSync = useSyncStatus((status) => status.failure === null);
@@ -28,8 +35,7 @@ export function useStateAppearance(timesheet: TimesheetSummary): StateAppearance
       ? { label: text.timesheets.submitting, tone: 'info', icon: 'sync' }
       : { label: text.timesheets.willSubmit, tone: 'warning', icon: 'cloud-offline-outline' };
   }
-  const isOverdue = timesheet.isOverdue && timesheet.state === 'open';
-  return APPEARANCE_BY_STATE[isOverdue ? 'overdue' : timesheet.state];
+  return getStateAppearance(timesheet);
 }
 
 export function TimesheetStateTag({ timesheet }: { timesheet: TimesheetSummary }): ReactElement {

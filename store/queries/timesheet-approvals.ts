@@ -12,9 +12,10 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import { addDays, DAYS_PER_WEEK } from '@/domain/dates';
+import { addDays, DAYS_PER_WEEK, type CalendarDate } from '@/domain/dates';
 import type { DateRange } from '@/domain/exports';
 import type { Timesheet } from '@/domain/records';
+import { isTimesheetOverdue } from '@/domain/timesheet-status';
 import { getPeriod, type Period } from '@/domain/timesheets';
 import { isInList } from '@/store/database/bulk-statements';
 import {
@@ -44,7 +45,8 @@ export interface ReviewWeek extends Pick<Period, 'periodStart' | 'periodEnd'> {
 export interface MissingSubmission {
   resourceId: string;
   name: string;
-  isRejected: boolean;
+  state: 'open' | 'rejected';
+  isOverdue: boolean;
   totalHours: number;
 }
 
@@ -130,8 +132,11 @@ export async function listMissingSubmissions(
     between(timeEntries.day, period.periodStart, period.periodEnd),
     hasHours,
   )})`.mapWith(Number);
+  const firstLoggedDay = sql<CalendarDate | null>`(select min(${timeEntries.day}) from ${timeEntries}
+    where ${and(eq(timeEntries.resourceId, users.resourceId), hasHours)})`;
   const rows = await database
     .select({
+      firstLoggedDay,
       resourceId: users.resourceId,
       name: users.name,
       state: timesheets.state,
@@ -154,10 +159,11 @@ export async function listMissingSubmissions(
       ),
     )
     .orderBy(sql`${users.name} collate nocase`);
-  return {
-    period,
-    people: rows.map(({ state, ...row }) => ({ ...row, isRejected: state === 'rejected' })),
-  };
+  const people = rows.map(({ firstLoggedDay: firstDay, ...row }): MissingSubmission => {
+    const state = row.state === 'rejected' ? 'rejected' : 'open';
+    return { ...row, state, isOverdue: isTimesheetOverdue({ ...period, state }, firstDay, today) };
+  });
+  return { period, people };
 }
 
 export interface ReviewCounts {

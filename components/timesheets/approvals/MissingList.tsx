@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { APPEARANCE_BY_STATE } from '@/components/timesheets/TimesheetStateTag';
+import { getStateAppearance } from '@/components/timesheets/TimesheetStateTag';
 import { Pager } from '@/components/timesheets/Pager';
 import {
   Avatar,
@@ -17,7 +17,6 @@ import { SPACING } from '@/constants/theme';
 import type { Period } from '@/domain/timesheets';
 import { useMissingSubmissions } from '@/hooks/use-approvals';
 import { useCompactLayout } from '@/hooks/use-compact-layout';
-import { useProfile } from '@/hooks/use-profile';
 import { usePullToRefresh } from '@/hooks/use-sync-status';
 import { text } from '@/locales';
 import type { MissingSubmission } from '@/store/queries/timesheet-approvals';
@@ -36,10 +35,10 @@ function MissingRow({
   period: Period;
 }): ReactElement {
   const navigation = useNavigation();
-  const { today } = useProfile();
+
   const isCompact = useCompactLayout();
   const { name, resourceId, totalHours } = person;
-  const openState = today > period.dueDate ? 'overdue' : 'open';
+
   return (
     <ListRow
       leading={!isCompact && <Avatar name={name} tone="info" />}
@@ -49,7 +48,7 @@ function MissingRow({
           ? text.timesheets.approvals.hoursEntered(formatHours(totalHours))
           : text.timesheets.noHours
       }
-      trailing={<Tag {...APPEARANCE_BY_STATE[person.isRejected ? 'rejected' : openState]} />}
+      trailing={<Tag {...getStateAppearance(person)} />}
       onPress={() =>
         navigation.navigate('TimesheetReview', { periodStart: period.periodStart, resourceId })
       }
