@@ -54,6 +54,7 @@ export function createPreviewServices(): Services {
     network: browserNetwork,
     linkOpener: browserLinkOpener,
     haptics: { playConfirmation: () => undefined },
+    appearance: { setColorScheme: () => undefined },
     ...createBrowserMediaServices(),
   };
 }

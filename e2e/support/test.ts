@@ -11,6 +11,8 @@ export { expect };
 const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
 interface Fixtures {
+  /** Replaces settings of `stack`'s server; set it with `test.use`. */
+  serverSettings: Record<string, string>;
   /** An empty server on its own database. */
   stack: Stack;
   /** The development seed on `stack`, with an API client for each test login. */
@@ -42,9 +44,10 @@ export const test = baseTest.extend<Fixtures>({
     },
     { auto: true },
   ],
-  stack: async ({}, runTest, testInfo) => {
+  serverSettings: [{}, { option: true }],
+  stack: async ({ serverSettings }, runTest, testInfo) => {
     const stack = await startStack({
-      serverSettings: { ...PREVIEW_SERVER_SETTINGS, LOG_LEVEL: 'warn' },
+      serverSettings: { ...PREVIEW_SERVER_SETTINGS, LOG_LEVEL: 'warn', ...serverSettings },
     });
     await runTest(stack);
     if (testInfo.status !== testInfo.expectedStatus) {
