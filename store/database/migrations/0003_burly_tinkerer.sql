@@ -1,0 +1,1 @@
+ALTER TABLE `syncState` ADD `lastChangeCreatedAt` integer DEFAULT 0 NOT NULL;
