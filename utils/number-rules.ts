@@ -1,7 +1,7 @@
 import { parseHours } from '@/domain/hours';
 import { text } from '@/locales';
 
-import { isAmbiguousDecimal, parseDecimal } from './parse-number';
+import { DEVICE_DECIMAL_MARK, isAmbiguousDecimal, parseDecimal } from './parse-number';
 
 // Rules for numeric inputs in react-hook-form's shape: the error message, or true when valid.
 
@@ -10,7 +10,9 @@ const MAX_DIGIT_COUNT = 15;
 
 export function validateDecimalText(valueText: string): string | true {
   if (isAmbiguousDecimal(valueText)) {
-    return text.activityDetail.input.ambiguousNumber(valueText.trim());
+    const trimmedText = valueText.trim();
+    const readings = ['', DEVICE_DECIMAL_MARK].map((mark) => trimmedText.replace(/[.,]/, mark));
+    return text.activityDetail.input.ambiguousNumber(trimmedText, readings);
   }
   if (Number.isNaN(parseDecimal(valueText))) {
     return text.activityDetail.input.invalidNumber;

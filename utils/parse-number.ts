@@ -1,6 +1,6 @@
 import { formatNumberForInput } from './format-number';
 
-const DEVICE_DECIMAL_MARK = formatNumberForInput(0.5).charAt(1);
+export const DEVICE_DECIMAL_MARK = formatNumberForInput(0.5).charAt(1);
 
 const UNGROUPED_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPED_PATTERN = /^[+-]?\d{1,3}(,\d{3})+(\.\d*)?$/;

@@ -1,5 +1,5 @@
 import { validateHoursText, validateQuantityText } from '@/utils/number-rules';
-import { parseDecimal, parsePercent } from '@/utils/parse-number';
+import { DEVICE_DECIMAL_MARK, parseDecimal, parsePercent } from '@/utils/parse-number';
 import { parseUdfInput, validateUdfInput } from '@/utils/udf-input';
 
 describe.each(['.', ','])('parseDecimal on a device whose decimal mark is "%s"', (decimalMark) => {
@@ -51,6 +51,14 @@ describe('a number field', () => {
 
   it('is cleared by blank text', () => {
     expect(parseUdfInput('number', '  ')).toBeNull();
+  });
+
+  it('names both readings of an ambiguous number', () => {
+    const valueText = DEVICE_DECIMAL_MARK === '.' ? '1,200' : '1.200';
+
+    expect(validateUdfInput('number', valueText)).toMatch(
+      `Type 1200 or 1${DEVICE_DECIMAL_MARK}200.`,
+    );
   });
 
   it('refuses a number that would lose digits', () => {

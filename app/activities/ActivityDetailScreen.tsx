@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { RefreshControl, type ScrollView } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ActivityActions } from '@/components/activity-detail/ActivityActions';
@@ -30,6 +30,12 @@ function LoadedActivityScreen({ detail }: { detail: ActivityDetail }): ReactElem
   const guard = useDiscardGuard(form.isDirty);
   const noteEditor = useNoteEditor(detail);
   const refreshProps = usePullToRefresh();
+  const scrollView = useRef<ScrollView>(null);
+
+  function selectTab(nextTab: DetailTab): void {
+    setSelectedTab(nextTab);
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }
 
   const tabOptions = listTabOptions(detail, isDemo);
   const tab = tabOptions.some(({ value }) => value === selectedTab) ? selectedTab : 'status';
@@ -41,17 +47,18 @@ function LoadedActivityScreen({ detail }: { detail: ActivityDetail }): ReactElem
     <Screen
       header={<NavigationBar actions={<ActivityActions detail={detail} />} />}
       footer={footer}
+      scrollViewRef={scrollView}
       refreshControl={<RefreshControl {...refreshProps} />}
     >
       <ActivityTitle detail={detail} />
-      <Tabs options={tabOptions} value={tab} onChange={setSelectedTab} />
+      <Tabs options={tabOptions} value={tab} onChange={selectTab} />
       <ActivityNotices detail={detail} />
       <DetailTabContent
         tab={tab}
         detail={detail}
         form={form}
         noteEditor={noteEditor}
-        onSelectTab={setSelectedTab}
+        onSelectTab={selectTab}
       />
       {noteEditor.editedNote && (
         <NoteSheet

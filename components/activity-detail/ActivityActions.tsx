@@ -12,10 +12,13 @@ const headerText = text.activityDetail.header;
 
 export function ActivityActions({ detail }: { detail: ActivityDetail }): ReactElement {
   const navigation = useNavigation();
-  const { user } = useProfile();
+  const { user, today } = useProfile();
   const saveStar = useSaveStar();
   const { isStarred, isEditable } = detail;
   const activityId = detail.activity.id;
+  // A reminder for a start that has passed would be refused.
+  const reminderTarget =
+    detail.activity.plannedStart > today ? 'activity_start' : 'activity_finish';
   return (
     <>
       {isEditable && isPlanner(user) && (
@@ -44,7 +47,7 @@ export function ActivityActions({ detail }: { detail: ActivityDetail }): ReactEl
         label={headerText.addReminder}
         onPress={() =>
           navigation.navigate('ReminderEditor', {
-            targetType: 'activity_start',
+            targetType: reminderTarget,
             targetId: activityId,
           })
         }

@@ -39,10 +39,9 @@ function RelatedSection({ title, rows, onOpenActivity }: RelatedSectionProps): R
             <Stack isFlexible>
               <Stack gap="none">
                 <Text variant="cardTitle">{activity.name}</Text>
+                <Text variant="caption">{joinDetails(activity.code, wbsName)}</Text>
                 <Text variant="caption">
-                  {joinDetails(
-                    activity.code,
-                    wbsName,
+                  {text.activityDetail.header.planned(
                     formatDateRange(activity.plannedStart, activity.plannedFinish),
                   )}
                 </Text>

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, scene } from '../support/scene';
+import { buildCreation } from '@/dev/stack';
 import { getProgress } from '@/domain/progress';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -114,4 +115,24 @@ scene('other kinds of activity', async ({ stack, seed, app, page, capture }) => 
   await seed.planner.deleteRecord('activity', seed.getActivity('A1230').id);
   await expect(page.getByText('This activity is no longer available')).toBeVisible();
   await capture('deleted');
+});
+
+scene('long text and an inactive license', async ({ stack, seed, app, page, capture }) => {
+  const { id: activityId } = seed.getActivity('A1210');
+  const name = 'Pour the wet well base slab, sump and pump plinths, including cast-in anchor bolts';
+  const body = 'The inspector asked for extra cover at the east corner. '.repeat(20);
+  await seed.planner.updateRecord('activity', activityId, { name });
+  await seed.planner.createRecord(
+    buildCreation('notebookTopic', { activityId, topic: 'Cover', body }),
+  );
+  await app.signIn(stack, seed.member.user.email);
+  await openActivity(page, 'A1210');
+  await openDetailTab(page, 'Notebook');
+  await capture('long-text', { isMainScreen: true });
+
+  await seed.planner.updateRecord('user', seed.member.user.id, { isLicenseActive: false });
+  await app.open();
+  await expect(page.getByText(/license is inactive/i).first()).toBeVisible();
+  await openActivity(page, 'A1210');
+  await capture('license-inactive');
 });

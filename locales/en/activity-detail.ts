@@ -44,7 +44,7 @@ export const activityDetailText = {
     missingTitle: 'This activity is no longer available',
     missingMessage: 'It was deleted or assigned to someone else.',
     goBack: 'Go back',
-    notAssigned: 'Read-only: you are not assigned to this activity',
+    notAssigned: 'Read-only: you are not assigned',
     notAssignedDetail: 'You see it because it is linked to your work.',
     syncProblem: 'A change to this activity could not be synced',
     review: 'Review',
@@ -62,8 +62,8 @@ export const activityDetailText = {
     workingDays: (days: string, hoursPerDay: number): string =>
       `${days} at ${hoursPerDay.toLocaleString()} h a day`,
     save: 'Save update',
-    summary: 'This summary takes its status from the schedule',
-    summaryDetail: 'You can still add notes, photos and hours.',
+    summary: 'Summary status is read-only',
+    summaryDetail: 'It comes from the schedule. You can still add notes, photos and hours.',
     milestoneHint: 'A milestone has a date, but no percent or duration.',
     durationHint: 'Percent and remaining duration are linked: changing one updates the other.',
     completionOffer: 'Is the work finished?',
@@ -105,7 +105,7 @@ export const activityDetailText = {
     doneCount: (doneCount: number, stepCount: number): string =>
       `${doneCount} of ${stepCount} ${stepCount === 1 ? 'step' : 'steps'} done`,
     useAsProgress: 'Use as progress',
-    share: (percent: string): string => `${percent} of the work`,
+    share: (percent: string): string => `weight ${percent}`,
     progress: 'Progress',
     position: (stepNumber: number, stepCount: number): string =>
       `Step ${stepNumber} of ${stepCount}`,
@@ -186,15 +186,15 @@ export const activityDetailText = {
     emptyTitle: 'No history yet',
     pending: 'Your latest changes appear here once they have synced.',
     offlineTitle: 'History needs a connection',
-    offlineMessage: 'Everything else about this activity works offline.',
+    offlineMessage: 'You can still update the activity offline.',
   },
   input: {
     invalidNumber: 'Enter a number, like 12 or 86.5',
     negativeNumber: 'Enter 0 or more',
     invalidHours: 'Enter hours like 24, 7.5 or 7:30, without a thousands separator',
     tooManyDigits: (count: number): string => `Use at most ${count} digits`,
-    ambiguousNumber: (valueText: string): string =>
-      `${valueText} could mean thousands or a decimal. Leave out the thousands separator.`,
+    ambiguousNumber: (valueText: string, readings: string[]): string =>
+      `${valueText} could mean thousands or a decimal. Type ${readings.join(' or ')}.`,
   },
   dayUnit: { singular: 'day', plural: 'days' },
   quantityUnit: { singular: 'unit', plural: 'units' },

@@ -138,6 +138,18 @@ describe('Details', () => {
     );
   });
 
+  it('folds the unset fields away when there are many', async () => {
+    const extraField = await server.planner.createRecord(
+      buildCreation('udfDef', { name: 'Crew', type: 'text' }),
+    );
+    await renderDetailsTab();
+
+    await pressButton('Show 5 not set');
+
+    expect(await screen.findByRole('button', { name: 'Crew: Not set' })).toBeOnTheScreen();
+    await server.planner.deleteRecord('udfDef', extraField.id);
+  });
+
   it('keeps text that is not a number for correction', async () => {
     await renderDetailsTab();
 
@@ -179,7 +191,7 @@ describe('Related', () => {
 
     await pressButton(/Excavate/);
 
-    await screen.findByText('Read-only: you are not assigned to this activity');
+    await screen.findByText('Read-only: you are not assigned');
     expect(screen.getByRole('radio', { name: 'Completed' })).toBeDisabled();
   });
 

@@ -174,7 +174,7 @@ describe('when the activity cannot be updated', () => {
   it('locks the status of a summary activity and says why', async () => {
     await renderStatusTab({ type: 'summary' });
 
-    expect(screen.getByText('This summary takes its status from the schedule')).toBeOnTheScreen();
+    expect(screen.getByText('Summary status is read-only')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Completed' })).toBeDisabled();
   });
 
