@@ -163,7 +163,7 @@ summary {
   border: 1px solid var(--divider);
   border-radius: 35px;
   background: var(--surface);
-  box-shadow: 0 4px 16px rgb(0 0 0 / 12%);
+  box-shadow: 0 4px 24px light-dark(rgb(0 0 0 / 12%), rgb(0 0 0 / 60%));
 }
 .action-bar .button {
   min-width: 120px;

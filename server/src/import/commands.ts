@@ -55,7 +55,7 @@ function describePreview(preview: ProjectPreview, isFilePreferred: boolean): str
   ];
   if (conflicts.count > 0) {
     parts.push(
-      `${formatCount(conflicts.count, 'conflict')} resolved for the ${isFilePreferred ? 'file' : 'field'}`,
+      `${formatCount(conflicts.count, 'conflict')} resolved for the ${isFilePreferred ? 'file' : 'app'}`,
     );
   }
   if (preview.isFileOlder) {
@@ -103,7 +103,7 @@ export function addImportCommands(program: Command): void {
     .argument('<file>', FILE_DESCRIPTION)
     .option('--encoding <name>', ENCODING_DESCRIPTION)
     .option('--project <code...>', 'import only these projects of the file')
-    .option('--prefer-file', 'use the file’s value where the field changed it too')
+    .option('--prefer-file', 'use the file’s value where it also changed in the app')
     .option('--dry-run', 'print the changes without importing')
     .action(runImportCommand);
 }

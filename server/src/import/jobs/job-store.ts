@@ -14,7 +14,7 @@ export type ImportJob = typeof importJobs.$inferSelect;
 
 export const INTERRUPTED_STATE: JobState = {
   name: 'failed',
-  message: 'The server stopped before it finished. Nothing was imported.',
+  message: 'The server stopped before it finished.',
   canRetry: true,
 };
 

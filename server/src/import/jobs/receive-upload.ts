@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { MAX_SCHEDULE_BYTES } from '../../../../domain/limits';
 import { storeFile } from '../../attachments/file-storage';
-import { openMultipartUpload } from '../../attachments/multipart';
+import { receiveMultipartUpload } from '../../attachments/multipart';
 import type { Dependencies } from '../../dependencies';
 import { FILE_TOO_LARGE_MESSAGE } from '../schedule-limits';
 import { createJob, getUploadDirectory } from './job-store';
@@ -19,10 +19,15 @@ export async function receiveUpload(
   request: IncomingMessage,
   userId: string,
 ): Promise<string> {
-  const upload = await openMultipartUpload(request, UPLOAD_LIMIT);
   const directory = getUploadDirectory(dependencies.config.mediaDirectory);
-  const { fileName: id } = await storeFile(directory, upload.content);
-  const fileName = upload.fileName.replace(/\p{Control}/gu, '').slice(0, MAX_FILE_NAME_LENGTH);
+  const { id, fileName } = await receiveMultipartUpload(
+    request,
+    async (upload) => ({
+      id: (await storeFile(directory, upload.content)).fileName,
+      fileName: upload.fileName.replace(/\p{Control}/gu, '').slice(0, MAX_FILE_NAME_LENGTH),
+    }),
+    UPLOAD_LIMIT,
+  );
   await createJob(dependencies.database, { id, userId, fileName: fileName || 'Schedule' });
   await startJob(dependencies, id, 'previewing', {});
   return id;

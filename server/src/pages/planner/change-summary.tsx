@@ -83,7 +83,7 @@ function ConflictChoice({
       <label class="option">
         <input type="radio" name={name} value="field" checked />
         <span>
-          Keep the field’s <span class="option-value">{appValue}</span>
+          Keep the app’s <span class="option-value">{appValue}</span>
         </span>
       </label>
       <label class="option">
@@ -100,14 +100,14 @@ export function ConflictList({ count, items }: PartialList<ConflictPreview>): JS
   return (
     <div class="conflicts stack">
       <h3>
-        The field and the file disagree <span class="tag warning">{formatQuantity(count)}</span>
+        The app and the file disagree <span class="tag warning">{formatQuantity(count)}</span>
       </h3>
       {items.map((conflict) => (
         <ConflictChoice {...conflict} />
       ))}
       {count > items.length && (
         <p class="caption">
-          {formatQuantity(count - items.length)} more keep the field’s value, unless you use the
+          {formatQuantity(count - items.length)} more keep the app’s value, unless you use the
           file’s for all below.
         </p>
       )}

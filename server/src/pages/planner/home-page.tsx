@@ -30,7 +30,7 @@ function ImportCard({ error }: { error: string | undefined }): JSX.Element {
     >
       <div>
         <h2>Import a schedule</h2>
-        <p class="caption">You see every change before it is applied. Field progress is kept.</p>
+        <p class="caption">You preview the changes first. Field progress is kept.</p>
       </div>
       <label class="drop-zone">
         <IconBadge name="upload" tone="accent" />
@@ -190,8 +190,8 @@ export function HomePage({ userName, projects, payroll, uploadError }: HomePageP
         <div>
           <h2>Send progress back</h2>
           <p class="caption">
-            A workbook holds the activities whose progress differs from the last import. In P6, load
-            it with File, Import, Spreadsheet, then reschedule and import the new schedule here.
+            A workbook holds the activities whose progress differs from the last import. Load it
+            into your schedule, reschedule, and import the result here.
           </p>
         </div>
         <ProjectList projects={projects} />

@@ -155,7 +155,7 @@ export function PreviewPage({
         {conflictCount > 1 && (
           <label class="card option">
             <input type="checkbox" name={PREFER_FILE_FIELD} />
-            Use the file’s value in all {formatCount(conflictCount, 'disagreement')}
+            Use the file’s value wherever they disagree
           </label>
         )}
         {warnings.length > 0 && <WarningCard warnings={warnings} />}
