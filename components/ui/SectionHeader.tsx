@@ -23,7 +23,7 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps): ReactElement {
   return (
-    <Row style={!action && styles.withoutAction}>
+    <Row style={action ? styles.withAction : styles.withoutAction}>
       <Text
         role="heading"
         variant="label"
@@ -40,11 +40,12 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   withoutAction: { paddingTop: SPACING.sm },
+  // The button's touch target is taller than the title, and overlaps the gap below.
+  withAction: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
   title: { flexShrink: 1 },
   action: {
     flexShrink: 1,
     marginLeft: 'auto',
-    marginBottom: -SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
 });

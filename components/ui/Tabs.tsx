@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
@@ -35,16 +35,18 @@ export function Tabs<Value extends string>({
   const scrollView = useRef<ScrollView>(null);
   const tabOffsets = useRef(new Map<Value, number>());
 
-  useEffect(() => {
+  const revealSelectedTab = useCallback(() => {
     const x = Math.max(0, (tabOffsets.current.get(value) ?? 0) - SCROLL_MARGIN);
     scrollView.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [value, isMotionReduced]);
+  useEffect(revealSelectedTab, [revealSelectedTab]);
 
   return (
     <ScrollView
       ref={scrollView}
       role="tablist"
       horizontal
+      onLayout={revealSelectedTab}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.list, { borderBottomColor: colors.divider }]}

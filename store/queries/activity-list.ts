@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { type ActivityFilters, type ActivityView, EMPTY_FILTERS } from '@/domain/activity-filters';
 import type { CalendarDate } from '@/domain/dates';
@@ -11,8 +11,9 @@ import { isDue, isStarredByUser, isUnfinished, matchesFilters } from './activity
 import {
   type ActivityGroup,
   defineViews,
-  getGroupIndex,
   getWorkFinish,
+  type GroupDefinition,
+  listExclusiveGroups,
   type ViewDefinition,
   workStart,
 } from './activity-views';
@@ -61,15 +62,15 @@ function countWhere(condition: SQL | undefined): SQL<number> {
 function listRows(
   context: StoreContext,
   view: ViewDefinition,
-  filterCondition: SQL | undefined,
+  condition: SQL | undefined,
   maxRowCount: number,
 ): Promise<ActivityListRow[]> {
   const { database } = context;
-  const sortKeys = [getGroupIndex(view), ...view.sortKeys, activities.code, activities.id];
+  const sortKeys = [...view.sortKeys, activities.code, activities.id];
   const pageIds = database
     .select({ id: activities.id })
     .from(activities)
-    .where(and(view.condition, filterCondition))
+    .where(condition)
     .orderBy(...sortKeys)
     .limit(maxRowCount);
   return database
@@ -96,47 +97,33 @@ function listRows(
     .orderBy(...sortKeys);
 }
 
-/** Counts the views, the header's figures and the groups of `view` in one scan. */
+/** Counts the views, the header's figures and `groups` in one scan. */
 async function countActivities(
   { database, today }: StoreContext,
   views: Record<ActivityView, ViewDefinition>,
-  view: ViewDefinition,
+  groups: GroupDefinition[],
   filterCondition: SQL | undefined,
-): Promise<Pick<ActivityList, 'counts' | 'groups'>> {
-  const groupIndex = sql<
-    number | null
-  >`case when ${view.condition} then ${getGroupIndex(view)} end`;
-  const rows = await database
+): Promise<{ counts: ActivityCounts; groupCounts: Record<string, number> }> {
+  const [row] = await database
     .select({
-      groupIndex: groupIndex.as('groupIndex'),
-      total: count(),
-      active: countWhere(views.active.condition),
-      lookAhead: countWhere(views.lookAhead.condition),
-      completed: countWhere(views.completed.condition),
-      inProgress: countWhere(eq(activities.status, 'in_progress')),
-      dueIn7Days: countWhere(and(isUnfinished, isDue('next7Days', today))),
-      overdue: countWhere(isDue('overdue', today)),
+      counts: {
+        active: countWhere(views.active.condition),
+        lookAhead: countWhere(views.lookAhead.condition),
+        completed: countWhere(views.completed.condition),
+        inProgress: countWhere(eq(activities.status, 'in_progress')),
+        dueIn7Days: countWhere(and(isDue('next7Days', today), isUnfinished)),
+        overdue: countWhere(isDue('overdue', today)),
+      },
+      groupCounts: Object.fromEntries(
+        groups.map(({ name, condition }) => [name, countWhere(condition)]),
+      ),
     })
     .from(activities)
-    .where(filterCondition)
-    .groupBy((columns) => columns.groupIndex);
-
-  const sumCounts = (name: keyof ActivityCounts): number =>
-    rows.reduce((total, row) => total + row[name], 0);
-  return {
-    counts: {
-      active: sumCounts('active'),
-      lookAhead: sumCounts('lookAhead'),
-      completed: sumCounts('completed'),
-      inProgress: sumCounts('inProgress'),
-      dueIn7Days: sumCounts('dueIn7Days'),
-      overdue: sumCounts('overdue'),
-    },
-    groups: view.groups.map(({ name }, index) => ({
-      name,
-      count: rows.find((row) => row.groupIndex === index)?.total ?? 0,
-    })),
-  };
+    .where(filterCondition);
+  if (!row) {
+    throw new Error('The aggregate query over activities returned no row');
+  }
+  return row;
 }
 
 export async function hasListedActivities(context: StoreContext): Promise<boolean> {
@@ -156,9 +143,20 @@ export async function getActivityList(
   const views = defineViews(context, input.completedScopeDays, lookAheadStart);
   const view = views[input.view];
   const filterCondition = matchesFilters(context, input.filters);
-  const rows = await listRows(context, view, filterCondition, input.maxRowCount);
+  const groups = listExclusiveGroups(view);
+  const { counts, groupCounts } = await countActivities(context, views, groups, filterCondition);
+
+  // One query for each group lets SQLite read the index in order and stop at the limit.
+  let rows: ActivityListRow[] = [];
+  for (const { name, condition } of groups) {
+    const rowCount = Math.min(groupCounts[name] ?? 0, input.maxRowCount - rows.length);
+    if (rowCount > 0) {
+      rows = rows.concat(await listRows(context, view, and(condition, filterCondition), rowCount));
+    }
+  }
   return {
-    ...(await countActivities(context, views, view, filterCondition)),
+    counts,
+    groups: groups.map(({ name }) => ({ name, count: groupCounts[name] ?? 0 })),
     view: input.view,
     rows,
     lookAheadStart,

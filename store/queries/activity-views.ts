@@ -1,4 +1,4 @@
-import { desc, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, gt, gte, sql, type SQL } from 'drizzle-orm';
 
 import { type ActivityView, getLookAheadEnd } from '@/domain/activity-filters';
 import { addDays, type CalendarDate } from '@/domain/dates';
@@ -19,10 +19,15 @@ export type ActivityGroup =
   | 'finishedLast7Days'
   | 'finishedEarlier';
 
+export interface GroupDefinition {
+  name: ActivityGroup;
+  condition: SQL;
+}
+
 export interface ViewDefinition {
   condition: SQL;
   /** In display order. An activity belongs to the first group whose condition it matches. */
-  groups: { name: ActivityGroup; condition: SQL }[];
+  groups: GroupDefinition[];
   /** The order within a group. */
   sortKeys: SQL[];
 }
@@ -55,7 +60,7 @@ export function defineViews(
         { name: 'dueToday', condition: isDue('today', today) },
         { name: 'next7Days', condition: isDue('next7Days', today) },
         { name: 'next30Days', condition: isDue('next30Days', today) },
-        { name: 'later', condition: ALWAYS },
+        { name: 'later', condition: gt(activities.plannedFinish, today) },
       ],
       sortKeys: [sql`${activities.plannedFinish}`],
     },
@@ -76,10 +81,10 @@ export function defineViews(
   };
 }
 
-/** Returns the index in `view.groups` of an activity's group. */
-export function getGroupIndex(view: ViewDefinition): SQL<number> {
-  const branches = view.groups.map(
-    ({ condition }, index) => sql`when ${condition} then ${sql.raw(String(index))}`,
-  );
-  return sql`case ${sql.join(branches, sql` `)} end`;
+/** Returns the groups of `view` with conditions that exclude each other and the other views. */
+export function listExclusiveGroups(view: ViewDefinition): GroupDefinition[] {
+  return view.groups.map(({ name, condition }, index) => {
+    const exclusions = view.groups.slice(0, index).map((group) => sql`not (${group.condition})`);
+    return { name, condition: sql.join([condition, view.condition, ...exclusions], sql` and `) };
+  });
 }
