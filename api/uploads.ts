@@ -1,10 +1,8 @@
 import { getUploadRoute, type FileEntity } from '@/domain/media';
 import type { FileService, UploadRequest } from '@/services/media-services';
+import { startStallTimer } from '@/utils/stall-timer';
 
 import { createReplyError, NetworkError, type ApiClient } from './client';
-
-const STALL_CHECK_MILLISECONDS = 10_000;
-const MAX_STALLED_CHECK_COUNT = 12;
 
 export interface FileUpload extends Pick<UploadRequest, 'mime' | 'onProgress'> {
   entity: FileEntity;
@@ -28,15 +26,7 @@ export async function uploadFile(
   files: FileService,
   { entity, path, fields, mime, controller, onProgress }: FileUpload,
 ): Promise<void> {
-  // Counting checks instead of elapsed time spares an iOS transfer that ran while the app slept.
-  let stalledCheckCount = 0;
-  const stallTimer = setInterval(() => {
-    stalledCheckCount += 1;
-    if (stalledCheckCount >= MAX_STALLED_CHECK_COUNT) {
-      controller.abort();
-    }
-  }, STALL_CHECK_MILLISECONDS);
-
+  const stallTimer = startStallTimer(controller);
   const reply = await files
     .upload(path, {
       url: api.serverAddress + getUploadRoute(entity),
@@ -45,14 +35,14 @@ export async function uploadFile(
       mime,
       signal: controller.signal,
       onProgress(fraction) {
-        stalledCheckCount = 0;
+        stallTimer.reportProgress();
         onProgress(fraction);
       },
     })
     .catch((cause: unknown) => {
       throw new NetworkError(`The upload of ${entity} ${fields.id} failed`, { cause });
     })
-    .finally(() => clearInterval(stallTimer));
+    .finally(stallTimer.stop);
 
   // A captive portal also answers 200, so only the record itself confirms the upload.
   const body = parseBody(reply.body);

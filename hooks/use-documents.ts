@@ -11,14 +11,9 @@ import { useState } from 'react';
 import { MAX_DOCUMENT_TITLE_LENGTH } from '@/domain/media';
 import { text } from '@/locales';
 import { addDocumentLink, type DocumentLink } from '@/store/mutations/files';
-import {
-  listDocuments,
-  listOpenDocumentFiles,
-  type DocumentFile,
-  type DocumentItem,
-} from '@/store/queries/files';
+import { listDocuments, listOpenDocumentFiles, type DocumentItem } from '@/store/queries/files';
 import { attachFiles } from '@/store/uploads/attach-media';
-import { getLocalPath, loadLocalFile } from '@/store/uploads/local-files';
+import { getLocalPath, loadLocalFile, type FileReference } from '@/store/uploads/local-files';
 
 import { FILE_QUERY_KEY } from './use-local-file';
 import { useLocalMutation } from './use-local-mutation';
@@ -60,7 +55,7 @@ export function useAddDocumentFile(
 }
 
 export interface DocumentDownloads {
-  missingFiles: DocumentFile[];
+  missingFiles: FileReference[];
   /** Null unless a download is running. */
   progress: { fileIndex: number; fileCount: number } | null;
   failedCount: number;
@@ -91,7 +86,7 @@ export function useDocumentDownloads(shownActivityId: string): DocumentDownloads
   });
 
   const download = useMutation({
-    async mutationFn(requestedFiles: DocumentFile[]) {
+    async mutationFn(requestedFiles: FileReference[]) {
       let failedCount = 0;
       for (const [fileIndex, file] of requestedFiles.entries()) {
         setProgress({ fileIndex, fileCount: requestedFiles.length });

@@ -7,9 +7,10 @@ import { ReminderFields } from '@/components/reminders/ReminderFields';
 import { ReminderList } from '@/components/reminders/ReminderList';
 import {
   Button,
-  DetailHeader,
+  DetailTitle,
   EmptyState,
   FieldError,
+  NavigationBar,
   QueryBoundary,
   Screen,
   SectionHeader,
@@ -53,12 +54,6 @@ export function ReminderEditorScreen({
   const closedMessage =
     fixedKey?.targetType === 'timesheet_due' ? labels.timesheetClosed : labels.activityClosed;
 
-  const header = (
-    <DetailHeader
-      title={labels.newReminder}
-      subtitle={fixedKey && target ? joinDetails(target.name, target.details) : undefined}
-    />
-  );
   const footer = isAvailable && (
     <>
       <FieldError message={form.saveError} />
@@ -67,7 +62,11 @@ export function ReminderEditorScreen({
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<NavigationBar />} footer={footer}>
+      <DetailTitle
+        title={labels.newReminder}
+        subtitle={fixedKey && target ? joinDetails(target.name, target.details) : undefined}
+      />
       <QueryBoundary query={form.targetsQuery}>
         {() =>
           isAvailable ? (

@@ -5,8 +5,9 @@ import { CalendarAccessBanner } from '@/components/reminders/CalendarAccessBanne
 import { ReminderList } from '@/components/reminders/ReminderList';
 import {
   Button,
-  DetailHeader,
+  DetailTitle,
   EmptyState,
+  NavigationBar,
   QueryBoundary,
   Screen,
   SectionHeader,
@@ -36,9 +37,10 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
 
   return (
     <Screen
-      header={<DetailHeader title={labels.title} subtitle={labels.subtitle} />}
+      header={<NavigationBar />}
       footer={query.data?.length ? <Button {...newReminderAction} /> : null}
     >
+      <DetailTitle title={labels.title} subtitle={labels.subtitle} />
       <QueryBoundary query={query}>
         {(items) =>
           items.length === 0 ? (

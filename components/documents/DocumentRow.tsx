@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { APPEARANCE_BY_KIND } from '@/components/media/file-labels';
 import { UploadTag } from '@/components/media/UploadTag';
 import { Icon, IconBadge, ListRow, Row } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { encodeSpaces } from '@/domain/media';
 import { useLocalFile, useShareFile } from '@/hooks/use-local-file';
 import { useServices } from '@/hooks/use-services';
@@ -32,7 +33,7 @@ function LinkRow({ item, deleteButton }: DocumentRowProps): ReactElement {
       leading={<IconBadge icon="link" tone="info" />}
       title={item.title}
       subtitle={formatHost(item.url)}
-      trailing={<Icon name="open-outline" color="onSurfaceVariant" />}
+      trailing={!deleteButton && <Icon name="open-outline" color="onSurfaceVariant" />}
       trailingControl={deleteButton}
       onPress={() =>
         documents
@@ -62,24 +63,26 @@ function FileRow({ item, deleteButton }: DocumentRowProps): ReactElement {
     availabilityIcon
   );
   return (
-    <ListRow
-      leading={<IconBadge {...APPEARANCE_BY_KIND.document} />}
-      title={item.title}
-      subtitle={joinDetails(
-        formatFileSize(item.sizeBytes),
-        isOnServer && uri !== undefined && (uri ? availableOffline : notDownloaded),
-        isLocal && text.media.status.local,
-        item.errorMessage,
-      )}
-      trailing={isOnServer && uri !== undefined && indicator}
-      trailingControl={
-        <Row gap="none">
-          {!isOnServer && !isLocal && <UploadTag file={item} name={item.title} />}
-          {deleteButton}
+    <>
+      <ListRow
+        leading={<IconBadge {...APPEARANCE_BY_KIND.document} />}
+        title={item.title}
+        subtitle={joinDetails(
+          formatFileSize(item.sizeBytes),
+          isOnServer && uri !== undefined && (uri ? availableOffline : notDownloaded),
+          isLocal && text.media.status.local,
+          item.errorMessage,
+        )}
+        trailing={isOnServer && uri !== undefined && indicator}
+        trailingControl={deleteButton}
+        onPress={shareFile}
+      />
+      {!isOnServer && !isLocal && (
+        <Row style={styles.uploadState}>
+          <UploadTag file={item} name={item.title} />
         </Row>
-      }
-      onPress={shareFile}
-    />
+      )}
+    </>
   );
 }
 
@@ -101,3 +104,8 @@ export function DocumentRow(props: DocumentRowProps): ReactElement {
       );
   }
 }
+
+const styles = StyleSheet.create({
+  // Lines up with the title, which follows a 40 pt badge.
+  uploadState: { paddingLeft: 40 + SPACING.md, paddingBottom: SPACING.md },
+});

@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useShareFile } from '@/hooks/use-local-file';
+import { useIsOffline } from '@/hooks/use-sync-status';
 import { useUploadActions, useWaitingUploads } from '@/hooks/use-uploads';
 import { text } from '@/locales';
 import type { Upload } from '@/store/queries/files';
@@ -67,6 +68,7 @@ function UploadRow({ upload }: { upload: Upload }): ReactElement {
 /** The upload queue of all activities, failed uploads first. Renders nothing while it is empty. */
 export function WaitingUploads(): ReactElement | null {
   const uploads = useWaitingUploads().data ?? [];
+  const isOffline = useIsOffline();
   if (uploads.length === 0) {
     return null;
   }
@@ -77,7 +79,8 @@ export function WaitingUploads(): ReactElement | null {
   return (
     <Stack>
       <SectionHeader title={text.media.uploads} count={uploads.length} />
-      <UploadBanner uploads={uploads} />
+      {/* The screen has its own offline banner. */}
+      {!isOffline && <UploadBanner uploads={uploads} />}
       <ListCard>
         {shownUploads.map((upload) => (
           <UploadRow key={upload.id} upload={upload} />

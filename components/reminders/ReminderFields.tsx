@@ -25,12 +25,15 @@ export function ReminderFields({ form, isTargetFixed }: ReminderFieldsProps): Re
   return (
     <>
       {!(isTargetFixed && isTimesheet) && (
-        <SegmentedControl
-          label={labels.remindBefore}
-          options={targetTypes.map((value) => ({ value, label: labels.targetType[value] }))}
-          value={values.targetType}
-          onChange={(targetType) => changeValues({ targetType })}
-        />
+        <>
+          <SectionHeader title={labels.remindBefore} />
+          <SegmentedControl
+            label={labels.remindBefore}
+            options={targetTypes.map((value) => ({ value, label: labels.targetType[value] }))}
+            value={values.targetType}
+            onChange={(targetType) => changeValues({ targetType })}
+          />
+        </>
       )}
       {!isTargetFixed && (
         <TargetPicker

@@ -42,10 +42,15 @@ export async function drawSitePicture(
           canvas.toBlob(resolve, mimeType);
           return;
         }
+        // Chromium captures frames only from a canvas in the document.
+        document.body.append(canvas);
         const recorder = new MediaRecorder(canvas.captureStream(), { mimeType });
         const timer = setInterval(drawFrame, 100);
         recorder.ondataavailable = (event) => resolve(event.data);
-        recorder.onstop = () => clearInterval(timer);
+        recorder.onstop = () => {
+          clearInterval(timer);
+          canvas.remove();
+        };
         recorder.start();
         setTimeout(() => recorder.stop(), 2000);
       });

@@ -21,7 +21,7 @@ export const documentsText = {
   downloadAll: 'Download all',
   downloadAllTitle: 'Work without signal',
   missingFiles: (count: number, size: string): string =>
-    `${formatCount(count, 'file')} of your open activities (${size}) ${count === 1 ? 'is' : 'are'} not on this phone.`,
+    `Your open activities have ${formatCount(count, 'file')} (${size}) that this phone does not have yet.`,
   downloadProgress: (index: number, count: number): string =>
     `Downloading ${index + 1} of ${count}`,
   downloadedAll: 'The documents of your open activities are available offline.',

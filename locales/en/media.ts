@@ -15,7 +15,7 @@ export const mediaText = {
     string
   >,
   emptyTitle: 'No photos, videos or audio yet.',
-  emptyMessage: 'Show the work as it stands. It works without signal.',
+  emptyMessage: 'You can add them without signal.',
   showMore: (count: number): string => `Show ${count} more`,
   attached: (count: number): string => `${formatCount(count, 'file')} attached.`,
   captureRecovered: 'What you captured before the app closed is attached.',

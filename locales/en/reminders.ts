@@ -59,6 +59,7 @@ export const remindersText = {
       ? MOMENTS[targetType].at
       : `${describeDuration(minutes)} ${MOMENTS[targetType].before}`,
   rings: (day: string): string => `Rings ${day}`,
+  wouldHaveRung: (day: string): string => `Would have rung ${day}`,
   notScheduled: 'Not scheduled',
   added: (time: string): string => `Reminder set for ${time}.`,
   addedNotScheduled: 'Reminder saved, but not scheduled.',

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import type { DownloadRequest, FileService } from '@/services/media-services';
+import { startStallTimer } from '@/utils/stall-timer';
 
 function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -13,8 +14,14 @@ export async function downloadAtomically(
   destination: File,
 ): Promise<void> {
   const temporaryFile = new File(Paths.cache, `${randomUUID()}.download`);
+  const controller = new AbortController();
+  const stallTimer = startStallTimer(controller);
   try {
-    await File.downloadFileAsync(request.url, temporaryFile, { headers: request.headers });
+    await File.downloadFileAsync(request.url, temporaryFile, {
+      headers: request.headers,
+      signal: controller.signal,
+      onProgress: stallTimer.reportProgress,
+    });
     createParentDirectory(destination);
     await temporaryFile.move(destination, { overwrite: true });
   } catch (error) {
@@ -22,6 +29,8 @@ export async function downloadAtomically(
       temporaryFile.delete();
     }
     throw error;
+  } finally {
+    stallTimer.stop();
   }
 }
 

@@ -18,7 +18,6 @@ export type { Upload };
 export type FileState = Upload['uploadState'] | 'local';
 
 export interface FileItem extends FileReference {
-  sizeBytes: number;
   uploadState: FileState;
   errorMessage: string | null;
   canDelete: boolean;
@@ -117,13 +116,11 @@ export async function listDocuments(
   return items.sort((left, right) => TITLE_COLLATOR.compare(left.title, right.title));
 }
 
-export type DocumentFile = FileReference & { sizeBytes: number };
-
 /** The stored files of the user's open activities, and of the activity on screen. */
 export async function listOpenDocumentFiles(
   { database, user }: StoreContext,
   shownActivityId: string,
-): Promise<DocumentFile[]> {
+): Promise<FileReference[]> {
   const isOpenAndAssigned = and(
     ne(activities.status, 'completed'),
     eq(projects.isArchived, false),

@@ -68,9 +68,9 @@ export async function addFile(
   const sizeBytes = await files.getSizeBytes(uri);
   assertValid(validateFileSize(sizeBytes));
 
-  const reference = { id: crypto.createUuid(), kind, mime, title };
+  const reference = { id: crypto.createUuid(), kind, mime, title, sizeBytes };
   const localPath = getLocalPath(session, reference);
-  const file = { ...reference, activityId, sizeBytes, durationSeconds, localPath };
+  const file = { ...reference, activityId, durationSeconds, localPath };
   await fileImportMutex.runExclusive(async () => {
     try {
       await files.importFile(uri, localPath);

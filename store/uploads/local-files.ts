@@ -20,6 +20,7 @@ export interface FileReference {
   kind: AttachmentKind | 'document';
   mime: string;
   title: string;
+  sizeBytes: number;
 }
 
 /** Held from copying a file until its row exists, so that cleanup cannot take it for unused. */
@@ -55,16 +56,23 @@ export async function loadLocalFile(
   file: FileReference,
 ): Promise<string> {
   const path = getLocalPath(session, file);
-  if (session.server && !(await files.getUri(path))) {
-    const { serverAddress, token } = session.server.api;
-    await files.download(path, {
-      url: serverAddress + getDownloadRoute(getFileEntity(file), encodeURIComponent(file.id)),
-      headers: { Authorization: `Bearer ${token}` },
-    });
+  const storedUri = await files.getUri(path);
+  if (storedUri) {
+    return storedUri;
   }
-  const uri = await files.getUri(path);
-  if (!uri) {
+  if (!session.server) {
     throw new Error(`No file exists at path ${path}`);
+  }
+  const { serverAddress, token } = session.server.api;
+  await files.download(path, {
+    url: serverAddress + getDownloadRoute(getFileEntity(file), encodeURIComponent(file.id)),
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  // A captive portal answers with its own page, which must not be kept as the file.
+  const uri = await files.getUri(path);
+  if (!uri || (await files.getSizeBytes(uri)) !== file.sizeBytes) {
+    await deleteLocalFile(session, files, file.id);
+    throw new Error(`The download of ${file.id} does not have sizeBytes ${file.sizeBytes}`);
   }
   return uri;
 }
