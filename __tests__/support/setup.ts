@@ -18,6 +18,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// jest loads the precompiled Swipeable, whose callbacks are not worklets; Playwright tests the swipe.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }: { children: unknown }) => children,
+}));
+
+// react-native-dropdown-picker reads this deprecated export for a modal that the app does not use.
+const ReactNative = jest.requireActual('react-native');
+Object.defineProperty(ReactNative, 'SafeAreaView', { value: ReactNative.View });
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // The whole app runs against real SQLite and HTTP, whose results arrive at any time, as on a phone.

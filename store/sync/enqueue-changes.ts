@@ -1,13 +1,19 @@
-import { and, eq, max } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { isInList, replaceRows } from '@/store/database/bulk-statements';
 import type { Database } from '@/store/database/local-database';
 import { loadRecordRows } from '@/store/database/record-rows';
-import { pendingChanges, pulledRecords, type PendingChange } from '@/store/database/schema/sync';
+import {
+  pendingChanges,
+  pulledRecords,
+  syncState,
+  type PendingChange,
+} from '@/store/database/schema/sync';
 import type { StoreContext } from '@/store/store-context';
 import { groupBy } from '@/utils/collections';
 
 import { rebuildRows } from './rebuild-rows';
+import { getSyncState } from './sync-state';
 
 export type NewChange = Omit<
   PendingChange,
@@ -47,11 +53,12 @@ export function createQueuedChange(
 export async function enqueueChanges(context: StoreContext, changes: NewChange[]): Promise<void> {
   const { database } = context;
   await savePulledCopies(database, changes);
-  const [latest] = await database
-    .select({ createdAt: max(pendingChanges.createdAt) })
-    .from(pendingChanges);
+  const { lastChangeCreatedAt } = await getSyncState(database);
   // The clock can move back; the queue order must not.
-  const firstCreatedAt = Math.max(Date.parse(context.now), (latest?.createdAt ?? 0) + 1);
+  const firstCreatedAt = Math.max(Date.parse(context.now), lastChangeCreatedAt + 1);
+  await database
+    .update(syncState)
+    .set({ lastChangeCreatedAt: firstCreatedAt + changes.length - 1 });
   await replaceRows(
     database,
     pendingChanges,

@@ -73,6 +73,8 @@ export const syncState = sqliteTable('syncState', {
   pullGeneration: integer().notNull().default(0),
   isResetting: integer({ mode: 'boolean' }).notNull().default(false),
   lastSyncAt: text(),
+  /** The highest `pendingChanges.createdAt` ever assigned. */
+  lastChangeCreatedAt: integer().notNull().default(0),
   isLicenseInactive: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
