@@ -20,7 +20,7 @@ export async function reportProgress(
 ): Promise<void> {
   const { page } = app;
   await app.openTab('Activities');
-  await pressButton(page, new RegExp(`\\b${activityCode}\\b`));
+  await page.getByText(`${activityCode} · `).click();
   await page.getByRole('textbox', { name: 'Percent complete' }).fill(`${percent}`);
   await pressButton(page, 'Save update');
   await expect(page.getByText(/^Saved/)).toBeVisible();
