@@ -22,7 +22,7 @@ test("an activity planned on an empty server reaches the member's open app", asy
   await page.getByRole('textbox', { name: 'Name' }).fill(member.name);
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(member.email);
   await pressButton('Send invitation');
-  await expect(page.getByText(`Member · ${member.email}`)).toBeVisible();
+  await expect(page.getByText(`Invitation sent to ${member.email}`)).toBeVisible();
   await pressButton('Back');
   await secondApp.signIn(stack, member.email);
   await expect(secondApp.page.getByText('No activities assigned.')).toBeVisible();

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { fetchGeocodingState, type GeocodingState } from '@/api/planner';
 import { text } from '@/locales';
@@ -16,6 +17,8 @@ import {
 import { useFormSave, type FormSave } from './use-form-save';
 import { useServerQuery } from './use-server-query';
 import { useSession } from './use-session';
+
+const GEOCODING_POLL_INTERVAL_MS = 3000;
 
 /** Reads the records once: a sync must not change the base of an open form. */
 export function useActivityPlan(target: ActivityPlanTarget): UseQueryResult<ActivityPlan | null> {
@@ -35,8 +38,16 @@ export function useDeleteActivity(): FormSave<string> {
   return useFormSave(deleteActivity, () => text.planner.deleted);
 }
 
+/** Asks again while the lookup runs, because a miss changes no record and so starts no sync. */
 export function useGeocodingState(activityId: string): UseQueryResult<GeocodingState> {
-  return useServerQuery(['geocodingState', activityId], (api) =>
+  const query = useServerQuery(['geocodingState', activityId], (api) =>
     fetchGeocodingState(api, activityId),
   );
+  const { data: state, refetch } = query;
+  useEffect(() => {
+    const timer =
+      state === 'pending' ? setInterval(refetch, GEOCODING_POLL_INTERVAL_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [refetch, state]);
+  return query;
 }

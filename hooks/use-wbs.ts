@@ -12,6 +12,7 @@ import {
   type WbsNodeInput,
 } from '@/store/mutations/wbs';
 import {
+  listActivitiesById,
   listNodeActivities,
   listWbsNodes,
   searchProjectActivities,
@@ -34,6 +35,14 @@ export function useNodeActivities(wbsIds: string[]): UseQueryResult<ActivityOutl
     {
       placeholderData: keepPreviousData,
     },
+  );
+}
+
+export function useActivityOutlines(activityIds: string[]): UseQueryResult<ActivityOutline[]> {
+  return useLocalQuery(
+    ['activityOutlines', activityIds],
+    (context) => listActivitiesById(context, activityIds),
+    { placeholderData: keepPreviousData },
   );
 }
 

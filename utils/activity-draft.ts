@@ -8,6 +8,7 @@ import {
 import { parseHours } from '@/domain/hours';
 import type { Activity, NotebookTopic, Relationship, Step } from '@/domain/records';
 
+import { formatNumberForInput } from './format-number';
 import type { Coordinates } from './parse-location';
 
 const WORKING_DAYS_PER_WEEK = 5;
@@ -55,6 +56,15 @@ export function calculateDurationHours(
     Math.floor(dayCount / DAYS_PER_WEEK) * WORKING_DAYS_PER_WEEK +
     partialWeekDays.filter((day) => !WEEKEND_WEEKDAYS.includes(getWeekday(day))).length;
   return (workingDayCount || dayCount) * hoursPerDay;
+}
+
+/** A duration that equals the one from the dates is left blank, so that it follows them. */
+export function formatDurationInput(activity: Activity, hoursPerDay: number): string {
+  const { type, plannedStart, plannedFinish, originalDurationHours } = activity;
+  const calculatedHours = calculateDurationHours(plannedStart, plannedFinish, hoursPerDay);
+  return type === 'milestone' || originalDurationHours === calculatedHours
+    ? ''
+    : formatNumberForInput(originalDurationHours);
 }
 
 export function getLocationFields(

@@ -33,6 +33,18 @@ export function flattenWbsTree<Node extends TreeNode>(
   return listDescendants(parentId, 0);
 }
 
+/** Joins the codes below the root, as in `3.2`. A code that repeats its parent's is kept as is. */
+export function getWbsPaths(
+  nodes: readonly (TreeNode & Pick<WbsNode, 'code'>)[],
+): Map<string | null, string> {
+  const pathsById = new Map<string | null, string>();
+  for (const { id, parentId, code, depth } of flattenWbsTree(nodes)) {
+    const prefix = depth > 1 ? `${pathsById.get(parentId)}.` : '';
+    pathsById.set(id, code.startsWith(prefix) ? code : prefix + code);
+  }
+  return pathsById;
+}
+
 /** Returns `nodeId` and the ids of its descendants. */
 export function listSubtreeIds(nodes: readonly TreeNode[], nodeId: string): string[] {
   return [nodeId, ...flattenWbsTree(nodes, nodeId).map((node) => node.id)];

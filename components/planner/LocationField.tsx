@@ -46,8 +46,8 @@ function LocationNotice({ value, lookupNotice }: LocationFieldProps): ReactNode 
 export function LocationField(props: LocationFieldProps): ReactElement {
   const { value, error, onChange } = props;
   const [isMapOpen, setIsMapOpen] = useState(false);
-  // A pin that was dropped in this form stays while its address is typed; saved coordinates do not.
-  const [droppedPin, setDroppedPin] = useState<Coordinates | null>(null);
+  // A pin stays while its address is typed; the coordinates of a saved address do not.
+  const [droppedPin, setDroppedPin] = useState(value.text === '' ? value.coordinates : null);
 
   function changeText(nextText: string): void {
     const parsed = parseLocation(nextText);

@@ -5,7 +5,11 @@ import type { Tone } from '@/constants/theme';
 import type { ResourceType, Role } from '@/domain/records';
 import type { ResourceWithUser } from '@/store/queries/people';
 
-const ROLE_TONES: Record<Role, Tone> = { member: 'accent', lead: 'success', planner: 'info' };
+export const ROLE_TONES: Record<Role, Tone> = {
+  member: 'accent',
+  lead: 'success',
+  planner: 'info',
+};
 const TYPE_ICONS: Record<ResourceType, IconName> = {
   labor: 'people',
   equipment: 'construct',

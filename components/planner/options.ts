@@ -1,9 +1,10 @@
 import type { DropdownOption } from '@/components/ui';
 import type { WbsNode } from '@/domain/records';
+import { text } from '@/locales';
 import type { ResourceWithUser } from '@/store/queries/people';
 import { formatFieldValue } from '@/utils/field-values';
 import { joinDetails } from '@/utils/format-text';
-import { flattenWbsTree } from '@/utils/wbs-tree';
+import { flattenWbsTree, getWbsPaths } from '@/utils/wbs-tree';
 
 /** Labels a role, or a type of activity, resource, field or relationship. */
 export function formatEnumValue(value: string): string {
@@ -19,10 +20,17 @@ export function createEnumOptions<Value extends string>(
 /** Schedules repeat node names, so each option also names its parent. */
 export function createWbsOptions(nodes: WbsNode[], rootLabel: string): DropdownOption<string>[] {
   const namesById = new Map<string | null, string>(nodes.map(({ id, name }) => [id, name]));
-  return flattenWbsTree(nodes).map(({ id, parentId, code, name, depth }) => ({
+  const pathsById = getWbsPaths(nodes);
+  return flattenWbsTree(nodes).map(({ id, parentId, name, depth }) => ({
     value: id,
     label: depth === 0 ? rootLabel : name,
-    description: depth === 0 ? undefined : joinDetails(code, depth > 1 && namesById.get(parentId)),
+    description:
+      depth === 0
+        ? undefined
+        : joinDetails(
+            text.planner.wbs.path(pathsById.get(id) ?? ''),
+            depth > 1 && namesById.get(parentId),
+          ),
     depth,
   }));
 }

@@ -44,6 +44,7 @@ scene('projects and WBS', async ({ stack, seed, app, page, capture }) => {
   await pressButton(page, 'Assign people');
   await page.getByRole('checkbox', { name: 'Sam Lee' }).click();
   await pressButton(page, 'Assign');
+  await expect(page.getByText('8 assignments added')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Tom Becker' }).click();
   await capture('assign');
   await pressButton(page, 'Back');

@@ -13,7 +13,7 @@ export const peopleText = {
   } satisfies Record<Role, string>,
   license: 'License active',
   licenseHint: 'Without a license they cannot sign in, and their phone becomes read-only.',
-  licenseInactive: 'License inactive',
+  licenseInactive: 'Inactive',
   linkedResource: 'Linked resource',
   linkedResourceHint: 'They get the activities that this resource has in the schedule.',
   newResource: 'A new resource',
@@ -24,7 +24,7 @@ export const peopleText = {
   inviteNeedsServer:
     'Invitations, roles and licenses need a server. In the demo, add resources instead.',
   inviteOffline: 'Invitations need a connection. Try again when you are online.',
-  invited: (email: string): string => `Invitation sent to ${email}.`,
+  invited: (email: string): string => `Invitation sent to ${email}`,
   mailFailedTitle: 'The e-mail could not be sent',
   mailFailedMessage: (name: string): string =>
     `${name} can already sign in. Give them this server address:`,

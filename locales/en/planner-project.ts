@@ -17,6 +17,7 @@ export const projectText = {
   dataDateHint: 'The day up to which the schedule is updated.',
   workdayStart: 'Workday starts',
   workdayEnd: 'Workday ends',
+  workdayOrder: 'The workday must end after it starts',
   hoursPerDay: 'Hours per day',
   hoursPerDayRange: 'Enter more than 0 and at most 24 hours',
   workdayHint: 'Used for durations, reminders and exports.',
@@ -28,6 +29,7 @@ export const projectText = {
   truncated: 'More activities match. Type more to narrow the list.',
   emptyTitle: 'Nothing is planned yet.',
   emptyMessage: 'Add an activity, or first divide the work into WBS nodes.',
+  addFirstActivity: 'Add the first activity',
   notOnMap: 'Not on the map',
 };
 
@@ -42,7 +44,7 @@ export const wbsText = {
   actions: (name: string): string => `Actions for ${name}`,
   rename: 'Rename',
   renameTitle: 'Rename WBS node',
-  codeValue: (code: string): string => `WBS ${code}`,
+  path: (path: string): string => `WBS ${path}`,
   move: 'Move to…',
   moveTitle: (name: string): string => `Move ${name} to`,
   moveUp: 'Move up',
@@ -57,7 +59,7 @@ export const wbsText = {
   replaceLocations: 'Replace existing locations',
   replaceLocationsHint: 'Otherwise only activities without a location get this one.',
   allLocated: 'No activity here is without a location',
-  locationSaved: (count: number): string => `Location set for ${formatActivities(count)}.`,
+  locationSaved: (count: number): string => `Location set for ${formatActivities(count)}`,
 };
 
 export const assignText = {
@@ -68,8 +70,7 @@ export const assignText = {
   sourceResource: 'Resource in the schedule',
   sourceResourceHint: 'A trade or crew, such as one from an imported schedule.',
   noSourceResources: 'No resource is assigned in this project yet.',
-  covers: (count: number): string =>
-    `Covers ${formatActivities(count)}, and those that a later import adds.`,
+  covers: (count: number): string => `Covers ${formatActivities(count)}, and those added later.`,
   people: 'People',
   coverage: (assignedCount: number, activityCount: number): string =>
     assignedCount === 0
@@ -81,8 +82,8 @@ export const assignText = {
   unassignTitle: (names: string): string => `Unassign ${names}?`,
   unassignMessage: (count: number): string =>
     `This removes ${formatCount(count, 'assignment')}. Logged hours are kept.`,
-  assigned: (count: number): string => `${formatCount(count, 'assignment')} added.`,
-  unassigned: (count: number): string => `${formatCount(count, 'assignment')} removed.`,
+  assigned: (count: number): string => `${formatCount(count, 'assignment')} added`,
+  unassigned: (count: number): string => `${formatCount(count, 'assignment')} removed`,
   rules: 'Standing rules',
   ruleByWbs: (name: string): string => `Everything in ${name}`,
   ruleByResource: (name: string): string => `Everything assigned to ${name}`,

@@ -10,7 +10,7 @@ export const plannerText = {
   name: 'Name',
   nameRequired: 'Enter a name',
   nameInUse: 'This name is already in use',
-  deleted: 'Deleted.',
+  deleted: 'Deleted',
   activityCount: (count: number): string => formatCount(count, 'activity', 'activities'),
   deleteTitle: (name: string): string => `Delete “${name}”?`,
   removeItem: (name: string): string => `Remove ${name}`,

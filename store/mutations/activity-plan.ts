@@ -19,6 +19,7 @@ import { listWbsNodes } from '@/store/queries/wbs';
 import type { StoreContext } from '@/store/store-context';
 import {
   calculateDurationHours,
+  formatDurationInput,
   getLocationFields,
   type ActivityDraft,
 } from '@/utils/activity-draft';
@@ -38,11 +39,16 @@ export interface ActivityPlanInput {
 type PlanningFields = ReturnType<typeof getPlanningFields>;
 
 function getDurationHours({ plan, draft }: ActivityPlanInput): number {
+  const { activity, project } = plan;
   if (draft.type === 'milestone') {
-    return 0;
+    return activity?.type === 'milestone' ? activity.originalDurationHours : 0;
   }
-  return draft.durationText.trim() === ''
-    ? calculateDurationHours(draft.plannedStart, draft.plannedFinish, plan.project.hoursPerDay)
+  if (draft.durationText.trim() === '') {
+    return calculateDurationHours(draft.plannedStart, draft.plannedFinish, project.hoursPerDay);
+  }
+  // The input shows two decimals, and an imported duration can have more.
+  return activity && draft.durationText === formatDurationInput(activity, project.hoursPerDay)
+    ? activity.originalDurationHours
     : parseHours(draft.durationText);
 }
 

@@ -1,6 +1,13 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Activity, NotebookTopic, Project, Step } from '@/domain/records';
+import type {
+  Activity,
+  AssignmentRule,
+  NotebookTopic,
+  Project,
+  Step,
+  WbsNode,
+} from '@/domain/records';
 import { activities, notebookTopics } from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
 import { suggestActivityCode } from '@/utils/suggest-code';
@@ -13,9 +20,10 @@ import {
   type RelatedActivity,
 } from './activity-children';
 import { getActivityFields, type ActivityFields } from './activity-fields';
+import { listAssignmentRules } from './assignment-scopes';
 import { hasPendingChanges } from './conditions';
 import { findProject } from './projects';
-import { isLiveActivityOf } from './wbs';
+import { isLiveActivityOf, listWbsNodes } from './wbs';
 
 /** An existing activity, or the project and WBS node of a new one. */
 export type ActivityPlanTarget = { activityId: string } | { projectId: string; wbsId?: string };
@@ -32,6 +40,8 @@ export interface ActivityPlan extends ActivityFields {
   code: string;
   hasPendingChanges: boolean;
   projectActivities: ActivityKey[];
+  nodes: WbsNode[];
+  rules: AssignmentRule[];
   resources: AssignedResource[];
   steps: Step[];
   topics: NotebookTopic[];
@@ -101,6 +111,8 @@ async function loadPlan(
     code: activity?.code ?? suggestActivityCode(projectActivities, wbsId),
     hasPendingChanges: await isActivityUnsynced(context, activityId),
     projectActivities,
+    nodes: await listWbsNodes(context, project.id),
+    rules: await listAssignmentRules(context, project.id),
     resources: await listAssignedResources(context, activityId),
     steps: await listSteps(context, activityId),
     topics: await listTopics(context, activityId),

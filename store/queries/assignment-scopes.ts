@@ -1,7 +1,12 @@
-import { and, count, countDistinct, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, count, countDistinct, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import type { Activity, Assignment, AssignmentRule } from '@/domain/records';
-import { activities, assignmentRules, assignments } from '@/store/database/schema/records';
+import {
+  activities,
+  assignmentRules,
+  assignments,
+  resources,
+} from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
 
 import { isAssignedTo } from './conditions';
@@ -77,7 +82,14 @@ export function listAssignmentRules(
   projectId: string,
 ): Promise<AssignmentRule[]> {
   return database
-    .select()
+    .select(getTableColumns(assignmentRules))
     .from(assignmentRules)
-    .where(and(eq(assignmentRules.projectId, projectId), eq(assignmentRules.isDeleted, false)));
+    .innerJoin(resources, eq(resources.id, assignmentRules.resourceId))
+    .where(
+      and(
+        eq(assignmentRules.projectId, projectId),
+        eq(assignmentRules.isDeleted, false),
+        eq(resources.isDeleted, false),
+      ),
+    );
 }

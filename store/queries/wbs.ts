@@ -5,13 +5,15 @@ import { isInList } from '@/store/database/bulk-statements';
 import { activities, wbsNodes } from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
 import { splitSearchTerms } from '@/utils/normalize-search-text';
-import { listSubtreeIds } from '@/utils/wbs-tree';
+import { getWbsPaths, listSubtreeIds } from '@/utils/wbs-tree';
 
 import { hasPendingChanges } from './conditions';
 
 const MAX_SEARCH_RESULT_COUNT = 100;
 
 export interface CountedWbsNode extends WbsNode {
+  /** The codes from the top level down, as in `3.2`. */
+  path: string;
   /** The activities directly in this node. */
   activityCount: number;
 }
@@ -48,7 +50,12 @@ export async function listWbsNodes(
     .where(isLiveActivityOf(projectId))
     .groupBy(activities.wbsId);
   const countsByWbsId = new Map(counts.map((row) => [row.wbsId, row.activityCount]));
-  return nodes.map((node) => ({ ...node, activityCount: countsByWbsId.get(node.id) ?? 0 }));
+  const pathsById = getWbsPaths(nodes);
+  return nodes.map((node) => ({
+    ...node,
+    path: pathsById.get(node.id) ?? node.code,
+    activityCount: countsByWbsId.get(node.id) ?? 0,
+  }));
 }
 
 /** Matches the activities in the node `wbsId` and in its descendants. */
@@ -62,7 +69,7 @@ export async function createSubtreeCondition(
 }
 
 /** SQLite reads a negative `maxRowCount` as no limit. */
-export function listActivityOutlines(
+function listActivityOutlines(
   { database }: StoreContext,
   condition: SQL | undefined,
   maxRowCount = -1,
@@ -87,6 +94,13 @@ export function listActivityOutlines(
     .where(and(eq(activities.isDeleted, false), condition))
     .orderBy(asc(activities.plannedStart), asc(activities.code))
     .limit(maxRowCount);
+}
+
+export function listActivitiesById(
+  context: StoreContext,
+  activityIds: readonly string[],
+): Promise<ActivityOutline[]> {
+  return listActivityOutlines(context, isInList(activities.id, activityIds));
 }
 
 /** Lists the activities directly in the nodes `wbsIds`. */

@@ -34,9 +34,8 @@ it('lists who changed what in the field', async () => {
 
   await openPlanner();
 
-  expect(
-    await screen.findByRole('button', { name: /Fix rebar.*0% → 50%.*Ana Silva/ }),
-  ).toBeOnTheScreen();
+  const row = await screen.findByRole('button', { name: /Fix rebar.*0% → 50%/ });
+  expect(row).toHaveTextContent(/Ana Silva/);
 });
 
 it('invites a person whatever the case and spaces of the address', async () => {
@@ -44,7 +43,8 @@ it('invites a person whatever the case and spaces of the address', async () => {
 
   await sendInvitation('Lena Fischer', '  Lena@Example.TEST ');
 
-  expect(await screen.findByText('Member · lena@example.test')).toBeOnTheScreen();
+  expect(await screen.findByText('Invitation sent to lena@example.test')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Lena Fischer' })).toBeOnTheScreen();
   expect(server.stack.inbox.messages.at(-1)).toMatchObject({
     recipient: 'lena@example.test',
     text: expect.stringContaining(server.stack.serverUrl),

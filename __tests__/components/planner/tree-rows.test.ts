@@ -1,7 +1,7 @@
 import { buildSearchRows, buildTreeRows } from '@/components/planner/project/tree-rows';
 
 function createNode(id, parentId, seq, activityCount = 0) {
-  return { id, parentId, seq, activityCount, code: `${seq}`, name: id };
+  return { id, parentId, seq, activityCount, path: `${seq}`, name: id };
 }
 
 const NODES = [

@@ -2,6 +2,7 @@ import { openDemoDevice } from '@/__tests__/support/device';
 import { Planning } from '@/__tests__/support/planning';
 import { deleteActivity } from '@/store/mutations/activity-plan';
 import { saveStatus } from '@/store/mutations/progress';
+import { createUpdateEdit, saveEdits } from '@/store/mutations/record-edits';
 import { listProjectSummaries } from '@/store/queries/projects';
 
 const WORK_WEEK = { plannedStart: '2027-01-11', plannedFinish: '2027-01-15' };
@@ -58,6 +59,19 @@ it('keeps the remaining duration of started work when the duration changes', asy
   });
 
   expect(activity).toMatchObject({ status: 'in_progress', remainingHours: 40 });
+});
+
+it('keeps an imported duration with more decimals than its input shows', async () => {
+  const { activityId } = await planning.addActivity(project);
+  await device.runMutation(saveEdits, [
+    createUpdateEdit('activity', activityId, { originalDurationHours: 40 / 3 }),
+  ]);
+
+  const { activity } = await planning.savePlan(await planning.getPlan(activityId), {
+    name: 'Renamed',
+  });
+
+  expect(activity.originalDurationHours).toBeCloseTo(40 / 3, 10);
 });
 
 it('does not write back a field that changed while the form was open', async () => {

@@ -2,6 +2,7 @@ import { openDemoDevice } from '@/__tests__/support/device';
 import { Planning } from '@/__tests__/support/planning';
 import { assignInBulk, unassignInBulk } from '@/store/mutations/bulk-assignment';
 import { deleteResource } from '@/store/mutations/people';
+import { getActivityPlan } from '@/store/queries/activity-plan';
 import { listAssignmentRules } from '@/store/queries/assignment-scopes';
 
 let device, planning, project, civil, wetWell, maria, carpenters, plans;
@@ -78,6 +79,15 @@ it('clears the primary resource that it unassigns', async () => {
   await device.runMutation(unassignInBulk, createInput({ wbsId: civil.id }));
 
   expect((await planning.getPlan(plans[0].activityId)).activity.primaryResourceId).toBeNull();
+});
+
+it("gives a new activity the people of its ancestors' rules", async () => {
+  await device.runMutation(assignInBulk, createInput({ wbsId: civil.id }));
+  const plan = await device.runQuery(getActivityPlan, { projectId: project.id, wbsId: wetWell.id });
+
+  plans.push(await planning.savePlan(plan, { name: 'Walls' }));
+
+  expect(await listAssignedNames()).toContain('Walls');
 });
 
 it('keeps a resource that is assigned', async () => {

@@ -19,6 +19,10 @@ beforeEach(async () => {
   electrical = await planning.addNode(project, 'Electrical');
 });
 
+it("joins a node's code to those above it", async () => {
+  expect(wetWell.path).toBe('1.1');
+});
+
 it('moves a node to the end of its new parent', async () => {
   await device.runMutation(moveWbsNode, { node: electrical, parentId: civil.id });
 

@@ -1,15 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { FormTitle } from '@/components/planner/FormTitle';
 import { getResourceName } from '@/components/planner/options';
-import {
-  ChoiceRow,
-  DetailTitle,
-  ListCard,
-  NavigationBar,
-  Screen,
-  SectionHeader,
-} from '@/components/ui';
+import { ChoiceRow, ListCard, NavigationBar, Screen, SectionHeader } from '@/components/ui';
 import type { AssignmentRule, Project } from '@/domain/records';
 import { useScopeCoverage } from '@/hooks/use-bulk-assignment';
 import { useResources } from '@/hooks/use-people';
@@ -75,7 +69,7 @@ export function BulkAssignmentForm({
         />
       }
     >
-      <DetailTitle overline={project.name} title={assignText.title} />
+      <FormTitle overline={project.name} title={assignText.title} />
       <ScopeFields
         project={project}
         nodes={nodes}

@@ -5,10 +5,10 @@ import { useController, useForm } from 'react-hook-form';
 import { DeleteButton } from '@/components/planner/DeleteButton';
 import { requireUniqueText } from '@/components/planner/form-rules';
 import { FormCard } from '@/components/planner/FormCard';
+import { FormTitle } from '@/components/planner/FormTitle';
 import { SaveFooter } from '@/components/planner/SaveFooter';
 import {
   Button,
-  DetailTitle,
   DiscardSheet,
   FormTextField,
   NavigationBar,
@@ -57,7 +57,7 @@ export function CodeTypeForm({ original, usedNames }: CodeTypeFormProps): ReactE
 
   return (
     <Screen header={<NavigationBar />} footer={<SaveFooter {...saveState} onSave={saveCodeType} />}>
-      <DetailTitle title={original ? codesText.editTitle : codesText.newTitle} />
+      <FormTitle title={original ? codesText.editTitle : codesText.newTitle} />
       <FormCard>
         <FormTextField
           autoFocus={!original}
@@ -66,14 +66,6 @@ export function CodeTypeForm({ original, usedNames }: CodeTypeFormProps): ReactE
           rules={requireUniqueText(usedNames, original?.name)}
           label={text.planner.name}
         />
-        <FormTextField
-          multiline
-          control={control}
-          name="newValues"
-          label={codesText.newValues}
-          hint={codesText.newValuesHint}
-        />
-        <Button variant="secondary" icon="add" label={codesText.addValues} onPress={addNewValues} />
       </FormCard>
       {valuesField.value.length > 0 && (
         <>
@@ -85,6 +77,16 @@ export function CodeTypeForm({ original, usedNames }: CodeTypeFormProps): ReactE
           />
         </>
       )}
+      <FormCard>
+        <FormTextField
+          multiline
+          control={control}
+          name="newValues"
+          label={codesText.newValues}
+          hint={codesText.newValuesHint}
+        />
+        <Button variant="secondary" icon="add" label={codesText.addValues} onPress={addNewValues} />
+      </FormCard>
       {original && (
         <DeleteButton
           label={codesText.delete}

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { DeleteButton } from '@/components/planner/DeleteButton';
+import { FormTitle } from '@/components/planner/FormTitle';
 import { SaveFooter } from '@/components/planner/SaveFooter';
-import { DetailTitle, DiscardSheet, NavigationBar, Screen } from '@/components/ui';
+import { DiscardSheet, NavigationBar, Screen } from '@/components/ui';
 import { useDeleteActivity, useSaveActivityPlan } from '@/hooks/use-activity-plan';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useProfile } from '@/hooks/use-profile';
@@ -53,7 +54,7 @@ export function ActivityForm({ plan, onSaved, onDeleted }: ActivityFormProps): R
   return (
     <FormProvider {...form}>
       <Screen header={<NavigationBar />} footer={footer}>
-        <DetailTitle
+        <FormTitle
           overline={project.name}
           title={activity ? editorText.editTitle : editorText.newTitle}
         />

@@ -6,11 +6,13 @@ import { FormCard } from '@/components/planner/FormCard';
 import { createWbsOptions } from '@/components/planner/options';
 import { Dropdown, FormTextField } from '@/components/ui';
 import { validateActivityCodeUnique } from '@/domain/activity-planning';
-import { useWbsNodes } from '@/hooks/use-wbs';
+import { useProfile } from '@/hooks/use-profile';
 import { text } from '@/locales';
 import type { ActivityPlan } from '@/store/queries/activity-plan';
 import type { ActivityDraft } from '@/utils/activity-draft';
 import { suggestActivityCode } from '@/utils/suggest-code';
+
+import { getDefaultResources } from './create-activity-draft';
 
 const editorText = text.planner.activity;
 
@@ -27,13 +29,20 @@ function validateCode(plan: ActivityPlan, codeText: string): string | true {
 }
 
 export function IdentityFields({ plan }: { plan: ActivityPlan }): ReactElement {
-  const { control, setValue } = useFormContext<ActivityDraft>();
+  const { control, getValues, setValue } = useFormContext<ActivityDraft>();
   const { field: wbsField } = useController({ control, name: 'wbsId' });
   const [isCodeSuggested, setIsCodeSuggested] = useState(!plan.activity);
-  const nodes = useWbsNodes(plan.project.id).data ?? [];
+  const profile = useProfile();
 
+  /** The ID and the resources of a new activity follow its node until the user changes them. */
   function changeWbs(wbsId: string): void {
+    const previousDefaults = getDefaultResources(plan, wbsField.value, profile);
     wbsField.onChange(wbsId);
+    if (!plan.activity && getValues('resourceIds').join() === previousDefaults.resourceIds.join()) {
+      const { resourceIds, primaryResourceId } = getDefaultResources(plan, wbsId, profile);
+      setValue('resourceIds', resourceIds);
+      setValue('primaryResourceId', primaryResourceId);
+    }
     if (isCodeSuggested) {
       setValue('code', suggestActivityCode(plan.projectActivities, wbsId));
     }
@@ -50,7 +59,7 @@ export function IdentityFields({ plan }: { plan: ActivityPlan }): ReactElement {
       />
       <Dropdown
         label={text.planner.wbs.label}
-        options={createWbsOptions(nodes, text.planner.wbs.topLevel)}
+        options={createWbsOptions(plan.nodes, text.planner.wbs.topLevel)}
         value={wbsField.value}
         onChange={changeWbs}
       />

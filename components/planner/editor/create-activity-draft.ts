@@ -1,43 +1,45 @@
-import type { Activity } from '@/domain/records';
 import type { Profile } from '@/hooks/use-profile';
 import type { ActivityPlan } from '@/store/queries/activity-plan';
-import { calculateDurationHours, type ActivityDraft } from '@/utils/activity-draft';
-import { formatNumberForInput } from '@/utils/format-number';
+import { formatDurationInput, type ActivityDraft } from '@/utils/activity-draft';
 import { formatUdfInput } from '@/utils/udf-input';
+import { listAncestorIds } from '@/utils/wbs-tree';
 
-/** A duration that equals the one from the dates is left blank, so that it follows them. */
-function formatDurationInput(activity: Activity, hoursPerDay: number): string {
-  const { type, plannedStart, plannedFinish, originalDurationHours } = activity;
-  const calculatedHours = calculateDurationHours(plannedStart, plannedFinish, hoursPerDay);
-  return type === 'milestone' || originalDurationHours === calculatedHours
-    ? ''
-    : formatNumberForInput(originalDurationHours);
+/** A new activity gets the people of its node's assignment rules and, in the demo, the user. */
+export function getDefaultResources(
+  plan: ActivityPlan,
+  wbsId: string,
+  { isDemo, user }: Profile,
+): Pick<ActivityDraft, 'resourceIds' | 'primaryResourceId'> {
+  const wbsIds = [wbsId, ...listAncestorIds(plan.nodes, wbsId)];
+  const ruleResourceIds = plan.rules
+    .filter((rule) => rule.wbsId !== null && wbsIds.includes(rule.wbsId))
+    .map((rule) => rule.resourceId);
+  const resourceIds = [...new Set([...(isDemo ? [user.resourceId] : []), ...ruleResourceIds])];
+  return { resourceIds, primaryResourceId: resourceIds[0] ?? null };
 }
 
-/** In the demo, a new activity is assigned to the user. */
-export function createActivityDraft(
-  plan: ActivityPlan,
-  { today, isDemo, user }: Profile,
-): ActivityDraft {
+export function createActivityDraft(plan: ActivityPlan, profile: Profile): ActivityDraft {
   const { activity, project } = plan;
   const { lat = null, lon = null } = activity ?? {};
-  const defaultResourceId = isDemo && !activity ? user.resourceId : null;
+  const resourceFields = activity
+    ? {
+        resourceIds: [...new Set(plan.resources.map(({ resource }) => resource.id))],
+        primaryResourceId: activity.primaryResourceId,
+      }
+    : getDefaultResources(plan, plan.wbsId, profile);
   return {
     name: activity?.name ?? '',
     code: plan.code,
     type: activity?.type ?? 'task',
     wbsId: plan.wbsId,
-    plannedStart: activity?.plannedStart ?? today,
-    plannedFinish: activity?.plannedFinish ?? today,
+    plannedStart: activity?.plannedStart ?? profile.today,
+    plannedFinish: activity?.plannedFinish ?? profile.today,
     durationText: activity ? formatDurationInput(activity, project.hoursPerDay) : '',
     location: {
       text: activity?.locationText ?? '',
       coordinates: lat === null || lon === null ? null : { lat, lon },
     },
-    primaryResourceId: activity?.primaryResourceId ?? defaultResourceId,
-    resourceIds: defaultResourceId
-      ? [defaultResourceId]
-      : [...new Set(plan.resources.map(({ resource }) => resource.id))],
+    ...resourceFields,
     steps: plan.steps.map(({ id, name, description, weight }) => ({
       id,
       name,

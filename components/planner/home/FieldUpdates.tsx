@@ -18,6 +18,7 @@ import {
 import { SPACING } from '@/constants/theme';
 import { useProfile } from '@/hooks/use-profile';
 import { useFieldUpdates } from '@/hooks/use-projects';
+import { useActivityOutlines } from '@/hooks/use-wbs';
 import { text } from '@/locales';
 import { formatDateTime } from '@/utils/format-date';
 import { joinDetails } from '@/utils/format-text';
@@ -25,7 +26,13 @@ import { describeHistoryEntry } from '@/utils/history-description';
 
 const updatesText = text.planner.updates;
 
-function FieldUpdateRow({ entry }: { entry: HistoryEntry }): ReactElement {
+function FieldUpdateRow({
+  entry,
+  wbsName,
+}: {
+  entry: HistoryEntry;
+  wbsName?: string;
+}): ReactElement {
   const { navigate } = useNavigation();
   const { title, changes } = describeHistoryEntry(entry);
   const [change] = changes;
@@ -38,6 +45,7 @@ function FieldUpdateRow({ entry }: { entry: HistoryEntry }): ReactElement {
         <Avatar name={entry.userName ?? ''} />
         <Stack gap="none" isFlexible>
           <Text variant="bodyStrong">{entry.activityName}</Text>
+          <Text variant="caption">{joinDetails(entry.activityCode, wbsName)}</Text>
           <Text numberOfLines={2}>
             {joinDetails(
               (entry.entity !== 'activity' || !change) && title,
@@ -45,7 +53,7 @@ function FieldUpdateRow({ entry }: { entry: HistoryEntry }): ReactElement {
             )}
           </Text>
           <Text variant="caption">
-            {joinDetails(entry.activityCode, entry.userName, formatDateTime(entry.changedAt))}
+            {joinDetails(entry.userName, formatDateTime(entry.changedAt))}
           </Text>
         </Stack>
       </Row>
@@ -55,6 +63,8 @@ function FieldUpdateRow({ entry }: { entry: HistoryEntry }): ReactElement {
 
 function FieldUpdateList(): ReactElement {
   const query = useFieldUpdates();
+  const activityIds = query.data?.entries.map((entry) => entry.activityId) ?? [];
+  const activities = useActivityOutlines(activityIds).data ?? [];
   if (!query.data && query.error instanceof NetworkError) {
     return <Banner tone="warning" icon="cloud-offline-outline" message={updatesText.offline} />;
   }
@@ -66,7 +76,11 @@ function FieldUpdateList(): ReactElement {
         ) : (
           <ListCard>
             {entries.map((entry) => (
-              <FieldUpdateRow key={entry.id} entry={entry} />
+              <FieldUpdateRow
+                key={entry.id}
+                entry={entry}
+                wbsName={activities.find(({ id }) => id === entry.activityId)?.wbsName}
+              />
             ))}
           </ListCard>
         )

@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { describeResource, getResourceName } from '@/components/planner/options';
-import { ResourceAvatar } from '@/components/planner/ResourceAvatar';
+import { describeResource, formatEnumValue, getResourceName } from '@/components/planner/options';
+import { ResourceAvatar, ROLE_TONES } from '@/components/planner/ResourceAvatar';
 import { ListRow, Tag } from '@/components/ui';
+import type { User } from '@/domain/records';
 import { useProfile } from '@/hooks/use-profile';
 import { text } from '@/locales';
 import type { ResourceWithUser } from '@/store/queries/people';
 
 const peopleText = text.planner.people;
+
+function AccessTag({ user }: { user: User }): ReactElement {
+  return user.isLicenseActive ? (
+    <Tag tone={ROLE_TONES[user.role]} label={formatEnumValue(user.role)} />
+  ) : (
+    <Tag tone="error" label={peopleText.licenseInactive} />
+  );
+}
 
 export function ResourceRow({
   row,
@@ -21,13 +30,9 @@ export function ResourceRow({
   return (
     <ListRow
       title={row.user?.id === user.id && !isDemo ? peopleText.you(name) : name}
-      subtitle={describeResource(row)}
+      subtitle={row.user ? row.user.email : describeResource(row)}
       leading={<ResourceAvatar row={row} />}
-      trailing={
-        row.user?.isLicenseActive === false && (
-          <Tag tone="error" icon="lock-closed" label={peopleText.licenseInactive} />
-        )
-      }
+      trailing={row.user && <AccessTag user={row.user} />}
       onPress={onPress}
     />
   );

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { DeleteButton } from '@/components/planner/DeleteButton';
 import { Divider, Icon, ListRow, Sheet, Stack } from '@/components/ui';
-import type { WbsNode } from '@/domain/records';
 import { useDeleteWbsNode } from '@/hooks/use-wbs';
 import { text } from '@/locales';
+import type { CountedWbsNode } from '@/store/queries/wbs';
 
 import { NodeLocationSheet } from './NodeLocationSheet';
 import { NodeMoveActions } from './NodeMoveActions';
@@ -14,8 +14,8 @@ import { WbsNodeSheet } from './WbsNodeSheet';
 const wbsText = text.planner.wbs;
 
 interface NodeActionsSheetProps {
-  node: WbsNode;
-  nodes: WbsNode[];
+  node: CountedWbsNode;
+  nodes: CountedWbsNode[];
   /** Shows the content of a node that has gained a row. */
   onReveal: (nodeId: string) => void;
   onClose: () => void;
@@ -49,7 +49,7 @@ export function NodeActionsSheet({
   }
 
   return (
-    <Sheet isVisible title={node.name} subtitle={wbsText.codeValue(node.code)} onClose={onClose}>
+    <Sheet isVisible title={node.name} subtitle={wbsText.path(node.path)} onClose={onClose}>
       <Stack gap="none">
         <ListRow
           title={text.planner.activity.addHere}

@@ -3,10 +3,10 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { NAME_RULES, requireUniqueText } from '@/components/planner/form-rules';
 import { FormCard } from '@/components/planner/FormCard';
+import { FormTitle } from '@/components/planner/FormTitle';
 import { SaveFooter } from '@/components/planner/SaveFooter';
 import {
   DateField,
-  DetailTitle,
   DiscardSheet,
   FormTextField,
   ListCard,
@@ -70,7 +70,7 @@ export function ProjectForm({ project, usedCodes, onSaved }: ProjectFormProps): 
         />
       }
     >
-      <DetailTitle title={original ? projectText.editTitle : projectText.newTitle} />
+      <FormTitle title={original ? projectText.editTitle : projectText.newTitle} />
       <FormCard>
         <FormTextField
           control={control}

@@ -26,7 +26,12 @@ import { useTreeRows, type TreeState } from './use-tree-rows';
 
 const projectText = text.planner.project;
 
-function EmptyTree({ tree }: { tree: TreeState }): ReactElement {
+function EmptyTree({ tree, projectId }: { tree: TreeState; projectId: string }): ReactElement {
+  const { navigate } = useNavigation();
+  const addAction = {
+    label: projectText.addFirstActivity,
+    onPress: () => navigate('ActivityEditor', { projectId }),
+  };
   const clearAction = { label: text.common.clearSearch, onPress: () => tree.setSearch('') };
   return (
     <QueryBoundary query={tree.activityQuery}>
@@ -44,6 +49,7 @@ function EmptyTree({ tree }: { tree: TreeState }): ReactElement {
             tone="info"
             title={projectText.emptyTitle}
             message={projectText.emptyMessage}
+            action={{ ...addAction, icon: 'add' }}
           />
         )
       }
@@ -105,7 +111,7 @@ export function ProjectTree({ summary, nodes }: ProjectTreeProps): ReactElement 
             )}
           </Stack>
         }
-        ListEmptyComponent={<EmptyTree tree={tree} />}
+        ListEmptyComponent={<EmptyTree tree={tree} projectId={summary.project.id} />}
         ListFooterComponent={
           tree.isTruncated ? (
             <Text variant="caption" align="center" style={styles.footer}>

@@ -46,7 +46,10 @@ export function WbsNodeRow({ row, onToggle, onOpenActions }: WbsNodeRowProps): R
         <Stack gap="none" isFlexible>
           <Text variant="bodyStrong">{node.name}</Text>
           <Text variant="caption">
-            {joinDetails(node.code, text.planner.activityCount(totalActivityCount))}
+            {joinDetails(
+              text.planner.wbs.path(node.path),
+              text.planner.activityCount(totalActivityCount),
+            )}
           </Text>
         </Stack>
       </Touchable>

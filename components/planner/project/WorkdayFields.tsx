@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type Control, type UseControllerProps } from 'react-hook-form';
 
 import { FormCard } from '@/components/planner/FormCard';
 import { Dropdown, FormTextField, Row, Stack } from '@/components/ui';
@@ -21,20 +21,34 @@ function validateHoursPerDay(hoursText: string): string | true {
   return (hours > 0 && hours <= MAX_DAILY_HOURS) || projectText.hoursPerDayRange;
 }
 
+/** A workday that ends at `00:00` runs until midnight. */
+function validateWorkdayOrder({ workdayStartTime, workdayEndTime }: ProjectDraft): string | true {
+  return (
+    workdayEndTime > workdayStartTime || workdayEndTime === '00:00' || projectText.workdayOrder
+  );
+}
+
 interface TimeFieldProps {
   control: Control<ProjectDraft>;
   name: 'workdayStartTime' | 'workdayEndTime';
   label: string;
+  rules?: UseControllerProps<ProjectDraft, 'workdayStartTime' | 'workdayEndTime'>['rules'];
 }
 
-function TimeField({ control, name, label }: TimeFieldProps): ReactElement {
-  const { field } = useController({ control, name });
+function TimeField({ control, name, label, rules }: TimeFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name, rules });
   // An imported time can lie between two half hours.
   const times = [...new Set([...HALF_HOURS, field.value])].sort();
   const options = times.map((time) => ({ value: time, label: formatTimeOfDay(time) }));
   return (
     <Stack isFlexible>
-      <Dropdown label={label} options={options} value={field.value} onChange={field.onChange} />
+      <Dropdown
+        label={label}
+        options={options}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
     </Stack>
   );
 }
@@ -43,8 +57,18 @@ export function WorkdayFields({ control }: { control: Control<ProjectDraft> }): 
   return (
     <FormCard>
       <Row align="flex-start">
-        <TimeField control={control} name="workdayStartTime" label={projectText.workdayStart} />
-        <TimeField control={control} name="workdayEndTime" label={projectText.workdayEnd} />
+        <TimeField
+          control={control}
+          name="workdayStartTime"
+          label={projectText.workdayStart}
+          rules={{ deps: 'workdayEndTime' }}
+        />
+        <TimeField
+          control={control}
+          name="workdayEndTime"
+          label={projectText.workdayEnd}
+          rules={{ validate: (_time, draft) => validateWorkdayOrder(draft) }}
+        />
       </Row>
       <FormTextField
         control={control}

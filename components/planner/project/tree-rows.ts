@@ -78,7 +78,7 @@ export function buildSearchRows(
   const matches = filterBySearch(
     flattenWbsTree(nodes, rootId),
     search,
-    (node) => `${node.code} ${node.name}`,
+    (node) => `${node.path} ${node.name}`,
   );
   return [
     ...matches.map((node) => createNodeRow(node, totals)),
