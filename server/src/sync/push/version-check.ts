@@ -15,8 +15,10 @@ interface StaleBaseRow {
 
 function buildLatestEditSql(conditionSql: string): string {
   return `(
-    select json_build_object('name', users.name, 'changedAt', ${CHANGED_AT_SQL})
-    from history left join users on users.id = history.user_id
+    select json_build_object(
+      'name', (select name from users where id = user_id), 'changedAt', ${CHANGED_AT_SQL}
+    )
+    from history
     where record_id = base."entityId" and history.entity = base.entity and ${conditionSql}
     order by history.version desc limit 1
   )`;
@@ -25,11 +27,11 @@ function buildLatestEditSql(conditionSql: string): string {
 const STALE_BASES_SQL = `
   select
     base.id as "changeId",
-    base."baseVersion" = 0 or exists(
-      select from history
+    base."baseVersion" = 0 or (base."baseVersionId" = (
+      select history.id from history
       where record_id = base."entityId" and history.entity = base.entity
-        and version = base."baseVersion" and history.id = base."baseVersionId"
-    ) as "isBaseKnown",
+        and version = base."baseVersion"
+    )) is true as "isBaseKnown",
     ${buildLatestEditSql(`history.version > base."baseVersion"
       and (user_id, device_id) is distinct from ($2::uuid, $3::text)`)} as "foreignEdit",
     ${buildLatestEditSql('true')} as "latestEdit"
