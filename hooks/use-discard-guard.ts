@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 export interface DiscardGuard {
   isAsking: boolean;
@@ -23,8 +23,15 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     }
   });
 
+  // A save that finishes while the question is open leaves nothing to discard.
+  useEffect(() => {
+    if (blockedAction && !isDirty && !isLeavingAllowed.current) {
+      navigation.dispatch(blockedAction);
+    }
+  }, [blockedAction, isDirty, navigation]);
+
   return {
-    isAsking: blockedAction !== null,
+    isAsking: blockedAction !== null && isDirty,
     discardChanges: () => {
       setBlockedAction(null);
       if (blockedAction) {

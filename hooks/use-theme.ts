@@ -1,16 +1,14 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { type ColorScheme, type SurfaceKind, type Theme, THEMES } from '@/constants/theme';
 
-/** Null follows the system. */
-export const ColorSchemeContext = createContext<ColorScheme | null>(null);
+/** The scheme in effect: the appearance setting, or else the system's. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export const SurfaceKindContext = createContext<SurfaceKind>('background');
 
 /** Returns the colors for the current scheme and for the surface that the caller is drawn on. */
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = useContext(ColorSchemeContext) ?? systemScheme;
+  const scheme = useContext(ColorSchemeContext);
   return THEMES[scheme][useContext(SurfaceKindContext)];
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -43,6 +43,7 @@ export function QuickUpdateSwipe({
   children,
 }: QuickUpdateSwipeProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isDragging, setIsDragging] = useState(false);
 
   function createActionRenderer(status: QuickStatus): (() => ReactElement) | undefined {
     return statuses.includes(status) ? () => <SwipeAction status={status} /> : undefined;
@@ -68,16 +69,20 @@ export function QuickUpdateSwipe({
       overshootRight={false}
       renderLeftActions={createActionRenderer('in_progress')}
       renderRightActions={createActionRenderer('completed')}
+      onSwipeableOpenStartDrag={() => setIsDragging(true)}
+      onSwipeableWillClose={() => setIsDragging(false)}
       onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
     >
-      {children}
+      <View style={isDragging && styles.dragged}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { marginTop: SPACING.sm, overflow: 'visible' },
+  // Lifting the pointer at the end of a drag must not press the row.
+  dragged: { pointerEvents: 'none' },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { text } from '@/locales';
 
 import { IconButton } from './IconButton';
@@ -16,9 +17,10 @@ interface PageHeaderProps {
 
 /** The title of a tab's screen. The actions wrap below it when both do not fit. */
 export function PageHeader({ title, actions }: PageHeaderProps): ReactElement {
+  const isCompact = useCompactLayout();
   return (
     <Row isWrapping gap="xs" style={styles.pageHeader}>
-      <Text role="heading" variant="pageTitle">
+      <Text role="heading" variant={isCompact ? 'detailTitle' : 'pageTitle'}>
         {title}
       </Text>
       <Row gap="xs" style={styles.actions}>
