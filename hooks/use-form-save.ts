@@ -1,8 +1,11 @@
+import { useEffect, useRef } from 'react';
+
 import type { StoreContext } from '@/store/store-context';
 import { formatErrorCause } from '@/utils/format-text';
 
 import { useLocalMutation } from './use-local-mutation';
 import { useSavedFeedback } from './use-saved-feedback';
+import { useToast } from './use-toast';
 
 export interface FormSave<Input, Result = void> {
   save(input: Input, onSaved: (result: Result) => void): void;
@@ -16,16 +19,32 @@ export function useFormSave<Input, Result = void>(
   mutation: (context: StoreContext, input: Input) => Promise<Result>,
   formatMessage?: (result: Result) => string,
 ): FormSave<Input, Result> {
-  const { mutate, isPending, error } = useLocalMutation(mutation);
+  const { mutateAsync, isPending, error } = useLocalMutation(mutation);
   const showSavedFeedback = useSavedFeedback();
+  const showToast = useToast();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  /** The user can leave during a save, and then no form shows `saveError`. */
+  function reportErrorIfUnmounted(saveError: Error): void {
+    if (!isMounted.current) {
+      showToast({ message: formatErrorCause(saveError), icon: 'alert-circle' });
+    }
+  }
+
   return {
-    save: (input, onSaved) =>
-      mutate(input, {
-        onSuccess: (result) => {
-          showSavedFeedback({ message: formatMessage?.(result) });
-          onSaved(result);
-        },
-      }),
+    save(input, onSaved) {
+      mutateAsync(input, { onSuccess: (result) => onSaved(result) }).then(
+        (result) => showSavedFeedback({ message: formatMessage?.(result) }),
+        reportErrorIfUnmounted,
+      );
+    },
     isSaving: isPending,
     saveError: error && formatErrorCause(error),
   };

@@ -27,7 +27,7 @@ function LoadedActivityScreen({ detail }: { detail: ActivityDetail }): ReactElem
   const [selectedTab, setSelectedTab] = useState<DetailTab>('status');
   // The form lives above the tabs, so that its draft survives a tab change.
   const form = useProgressForm(activity, detail.isEditable);
-  const guard = useDiscardGuard(form.isDirty);
+  const guard = useDiscardGuard(form.isDirty && !form.isSaving);
   const noteEditor = useNoteEditor(detail);
   const refreshProps = usePullToRefresh();
   const scrollView = useRef<ScrollView>(null);

@@ -37,7 +37,7 @@ export function StepDetails({ step, detail }: StepDetailsProps): ReactElement {
   const navigation = useNavigation();
   const { activity, steps, wbsPath, isEditable } = detail;
   const form = useStepForm(step, isEditable);
-  const guard = useDiscardGuard(form.isDirty);
+  const guard = useDiscardGuard(form.isDirty && !form.isSaving);
   const position = stepsText.position(steps.indexOf(step) + 1, steps.length);
 
   function leaveScreen(): void {

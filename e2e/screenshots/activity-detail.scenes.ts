@@ -132,7 +132,7 @@ scene('long text and an inactive license', async ({ stack, seed, app, page, capt
 
   await seed.planner.updateRecord('user', seed.member.user.id, { isLicenseActive: false });
   await app.open();
-  await expect(page.getByText(/license is inactive/i).first()).toBeVisible();
+  await expect(page.getByText(/^License inactive/).first()).toBeVisible();
   await openActivity(page, 'A1210');
   await capture('license-inactive');
 });

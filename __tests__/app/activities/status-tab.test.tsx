@@ -137,6 +137,17 @@ describe('the draft', () => {
     expect(screen.getByLabelText('Percent complete')).toHaveDisplayValue('60');
   });
 
+  it('can be left during a save, which is still confirmed', async () => {
+    await renderStatusTab(IN_PROGRESS);
+    await replaceText('Percent complete', '60');
+
+    await pressButton('Save update');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /In progress, 60%/ })).toBeOnTheScreen();
+    expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  });
+
   it('follows an incoming change while untouched', async () => {
     const { activity } = await renderStatusTab(IN_PROGRESS);
 
