@@ -15,6 +15,8 @@ module.exports = {
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
   ),
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  // Global lookups are slow in jest's sandbox, and Drizzle makes many.
+  sandboxInjectedGlobals: ['Array', 'Object', 'Symbol'],
   testTimeout: 120_000,
   watchman: false,
 };

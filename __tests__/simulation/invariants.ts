@@ -20,10 +20,10 @@ export async function loadHistory({ server }: World): Promise<HistoryRow[]> {
     select record_id as "recordId", version, device_id as "deviceId",
       device_time as "deviceTime", new_values as "newValues"
     from history order by version`);
-  // History does not repeat the fields of a record that an import created.
+  // History does not repeat the fields of a record that the command line created.
   return rows.map((row) => {
-    const imported = server.importedActivities.find(({ id }) => id === row.recordId);
-    return imported && row.version === 1 ? { ...row, newValues: imported } : row;
+    const record = server.systemCreatedRecords.find(({ id }) => id === row.recordId);
+    return record && row.version === 1 ? { ...row, newValues: record } : row;
   });
 }
 

@@ -53,7 +53,7 @@ export async function startSimulationServer() {
     stack,
     team,
     pool,
-    importedActivities: activities,
+    systemCreatedRecords: [...activities, team.planner.user],
     importSchedule,
     reset: () => pool.query(resetSql),
     async stop() {

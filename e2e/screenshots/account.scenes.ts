@@ -31,7 +31,8 @@ scene('sync and settings', async ({ stack, seed, app, page, capture }) => {
     await page.getByRole('button', { name: new RegExp(`^${activityName}`) }).click();
     await page.getByRole('textbox', { name: 'Percent complete' }).fill(percent);
     await page.getByRole('button', { name: 'Save update' }).click();
-    await expect(page.getByRole('button', { name: 'Save update' })).toBeDisabled();
+    await expect(page.getByRole('status')).toBeVisible();
+    await expect(page.getByRole('status')).toBeHidden();
     await page.getByRole('button', { name: 'Back' }).click();
   }
 
@@ -48,7 +49,6 @@ scene('sync and settings', async ({ stack, seed, app, page, capture }) => {
   await savePercent(slab.name, '60');
   await savePercent(bolts.name, '95');
   await app.openTab('Sync');
-  await expect(page.getByRole('status')).toBeHidden();
   await capture('offline');
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await capture('sign-out-warning');

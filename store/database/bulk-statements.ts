@@ -9,8 +9,8 @@ export function isInList(column: SQLWrapper, values: readonly (string | number)[
 }
 
 /**
- * Inserts or replaces whole rows with one statement. Passing them as one JSON parameter is about
- * 40 times faster on Hermes than Drizzle's `values()`. Keys that are not columns are ignored, and a
+ * Inserts or replaces whole rows with one statement. Passing them as one JSON parameter is much
+ * faster on Hermes than Drizzle's `values()`. Keys that are not columns are ignored, and a
  * missing key is stored as NULL.
  */
 export async function replaceRows(
@@ -23,9 +23,12 @@ export async function replaceRows(
   }
   const columnNames = Object.keys(getTableColumns(table));
   const columnList = sql.raw(columnNames.map((name) => `"${name}"`).join());
-  const valueList = sql.raw(columnNames.map((_, index) => `value->>${index}`).join());
-  const json = JSON.stringify(rows.map((row) => columnNames.map((name) => row[name])));
-  await database.run(
-    sql`insert or replace into ${table} (${columnList}) select ${valueList} from json_each(${json})`,
+  const valueList = sql.raw(
+    columnNames.map((_, index) => `json_extract(value, '$[${index}]')`).join(),
   );
+  const json = JSON.stringify(rows.map((row) => columnNames.map((name) => row[name])));
+  // Without `materialized`, SQLite renders a row's JSON again for each column that reads it.
+  await database.run(sql`
+    with source as materialized (select value from json_each(${json}))
+    insert or replace into ${table} (${columnList}) select ${valueList} from source`);
 }

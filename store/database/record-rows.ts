@@ -22,17 +22,18 @@ export function loadRecordRows(
   return database.select().from(table).where(isInList(table.id, ids));
 }
 
+/** Sets `searchText` on `rows` in place: copying each row is a large share of a first sync. */
 export function saveRecordRows(
   database: Database,
   entity: Entity,
   rows: readonly RecordRow[],
 ): Promise<void> {
-  const isSearchable = entity === 'activity' || entity === 'wbsNode';
-  return replaceRows(
-    database,
-    TABLE_BY_ENTITY[entity],
-    isSearchable ? rows.map(addSearchText) : rows,
-  );
+  if (entity === 'activity' || entity === 'wbsNode') {
+    for (const row of rows) {
+      row.searchText = normalizeSearchText(`${row.code} ${row.name}`);
+    }
+  }
+  return replaceRows(database, TABLE_BY_ENTITY[entity], rows);
 }
 
 export async function deleteRecordRows(
@@ -44,8 +45,4 @@ export async function deleteRecordRows(
   if (ids.length > 0) {
     await database.delete(table).where(isInList(table.id, ids));
   }
-}
-
-function addSearchText(row: RecordRow): RecordRow {
-  return { ...row, searchText: normalizeSearchText(`${row.code} ${row.name}`) };
 }

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { eq, lt } from 'drizzle-orm';
 
 import type { PullPage } from '@/api/sync';
@@ -56,7 +57,7 @@ export async function storePullPage(
         copies.push({ entity, entityId: record.id, record, pullGeneration });
         recordIdsToRebuild.push(record.id);
       } else {
-        rows.push({ ...record, pullGeneration });
+        rows.push(Object.assign(record, { pullGeneration }));
       }
     }
     await saveRecordRows(transaction, entity, rows);
@@ -82,7 +83,8 @@ export async function storePullPage(
     cursor: page.cursor,
     pullGeneration,
     isResetting: isResetting && !isLastPage,
-    lastSyncAt: isLastPage ? now : state.lastSyncAt,
+    // Users see the minute. An update that changes no value costs SQLite no write to disk.
+    lastSyncAt: isLastPage ? startOfMinute(now).toISOString() : state.lastSyncAt,
     isLicenseInactive: false,
   });
   const hasChangedRows = isResetting || recordIdsToRebuild.length > 0 || countPageRecords(page) > 0;
