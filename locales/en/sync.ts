@@ -11,7 +11,7 @@ export const syncText = {
   upToDate: 'Everything is synced',
   changesWaiting: (count: number): string => `${formatCount(count, 'change')} waiting to sync`,
   failures: {
-    offline: { message: 'You are offline', detail: 'Sync resumes when the server is in reach.' },
+    offline: { message: 'You are offline', detail: 'Sync resumes by itself.' },
     unauthorized: { message: 'Sign-in expired', detail: 'Sign in again to resume sync.' },
     license_inactive: {
       message: 'License inactive',

@@ -62,6 +62,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     let changes = await database.write(takePushBatch);
     while (changes.length > 0) {
       const results = await pushChanges(api, deviceId, changes);
+      status.setState({ failure: null });
       changes = await database.write(async (transaction) => {
         await storePushResults(transaction, results);
         return takePushBatch(transaction);
