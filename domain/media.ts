@@ -10,9 +10,9 @@ export const FILE_TOO_LARGE: RuleViolation = {
   message: `Files can be at most ${MAX_FILE_BYTES / 1024 / 1024} MB`,
 };
 
-export const FILE_EMPTY: RuleViolation = { code: 'file_empty', message: 'This file is empty' };
+const FILE_EMPTY: RuleViolation = { code: 'file_empty', message: 'This file is empty' };
 
-export const VIDEO_TOO_LONG: RuleViolation = {
+const VIDEO_TOO_LONG: RuleViolation = {
   code: 'video_too_long',
   message: `Videos can be at most ${MAX_VIDEO_SECONDS / 60} minutes long`,
 };

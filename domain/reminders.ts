@@ -11,7 +11,7 @@ export const TIMESHEET_DUE_TIME: TimeOfDay = '17:00';
 /** Google Calendar accepts no alarm earlier than four weeks before its event. */
 const MAX_OFFSET_DAYS = 28;
 
-export const REMINDER_TIME_PASSED: RuleViolation = {
+const REMINDER_TIME_PASSED: RuleViolation = {
   code: 'reminder_time_passed',
   message: 'Reminder time has passed',
 };

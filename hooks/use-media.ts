@@ -16,8 +16,8 @@ import { useServices } from './use-services';
 import { useSession } from './use-session';
 import { useToast } from './use-toast';
 
-export type CaptureSource = MediaSource | 'audio';
-export type CapturePermission = 'camera' | 'microphone';
+type CaptureSource = MediaSource | 'audio';
+type CapturePermission = 'camera' | 'microphone';
 
 const PERMISSIONS_BY_SOURCE: Record<CaptureSource, CapturePermission[]> = {
   image: ['camera'],
@@ -26,7 +26,7 @@ const PERMISSIONS_BY_SOURCE: Record<CaptureSource, CapturePermission[]> = {
   gallery: [],
 };
 
-export type CaptureDialog =
+type CaptureDialog =
   | { type: 'recorder' }
   | { type: 'permission'; name: CapturePermission }
   | { type: 'refusal'; errorMessages: string[] };

@@ -60,7 +60,7 @@ export function AudioNote({ item, isSelected, onSelect, onDelete }: AudioNotePro
             isDisabled={isDownloading}
             onPress={controls?.togglePlayback ?? startPlayback}
           />
-          <Stack gap="none" isFlexible>
+          <Stack gap="xs" isFlexible>
             <Row isWrapping justify="space-between" gap="xs">
               <Text variant="bodyMedium">{formatMediaTitle(item)}</Text>
               <UploadTag file={item} name={name} />

@@ -13,7 +13,7 @@ const PALETTES = [
   { sky: '#E4D5B7', ground: '#77725F', structure: '#6E7B86' },
 ];
 
-/** Draws a building frame on a canvas and encodes it as a JPEG or a two-second WebM video. */
+/** Draws a building frame on a canvas and encodes it as a JPEG or a short WebM video. */
 export async function drawSitePicture(
   page: Page,
   paletteIndex = 0,
@@ -42,15 +42,10 @@ export async function drawSitePicture(
           canvas.toBlob(resolve, mimeType);
           return;
         }
-        // Chromium captures frames only from a canvas in the document.
-        document.body.append(canvas);
         const recorder = new MediaRecorder(canvas.captureStream(), { mimeType });
         const timer = setInterval(drawFrame, 100);
         recorder.ondataavailable = (event) => resolve(event.data);
-        recorder.onstop = () => {
-          clearInterval(timer);
-          canvas.remove();
-        };
+        recorder.onstop = () => clearInterval(timer);
         recorder.start();
         setTimeout(() => recorder.stop(), 2000);
       });

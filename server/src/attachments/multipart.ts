@@ -57,7 +57,7 @@ function createParser(request: IncomingMessage, limit: FileSizeLimit): BusboyIns
 }
 
 /** Resolves when the file's part begins, so that the caller can refuse before storing anything. */
-export async function openMultipartUpload(
+async function openMultipartUpload(
   request: IncomingMessage,
   limit = DEFAULT_LIMIT,
 ): Promise<MultipartUpload> {
