@@ -31,6 +31,17 @@ test.each(['{', '', 'null', '{"code":1}'])('the JSON body %j gets the error body
   expect(await response.json()).toMatchObject({ code: 'invalid_request' });
 });
 
+test('an oversized body without a declared length is refused', async () => {
+  const response = await server.request('/auth/token', {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: new Blob([' '.repeat(20_000)]).stream(),
+    duplex: 'half',
+  });
+
+  expect(await response.json()).toMatchObject({ code: 'too_large' });
+});
+
 test('a listed origin gets a preflight response that it can cache', async () => {
   const { headers } = await sendPreflight(ALLOWED_ORIGIN);
 

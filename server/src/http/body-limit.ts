@@ -8,10 +8,17 @@ export const SMALL_BODY_BYTES = 16 * 1024;
 
 /** Buffers a body that has no Content-Length, so it does not suit file uploads. */
 export function limitBody(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBytes,
-    onError: () => {
-      throw new ApiError(413, 'too_large', `The request body exceeds ${maxBytes} bytes`);
-    },
-  });
+  function refuseBody(): never {
+    throw new ApiError(413, 'too_large', `The request body exceeds ${maxBytes} bytes`);
+  }
+  const limitStreamedBody = bodyLimit({ maxSize: maxBytes, onError: refuseBody });
+
+  // Node enforces a declared length. `bodyLimit` would build a web stream for every request.
+  return (context, next) => {
+    const contentLength = context.req.header('Content-Length');
+    if (contentLength === undefined) {
+      return limitStreamedBody(context, next);
+    }
+    return Number(contentLength) > maxBytes ? refuseBody() : next();
+  };
 }
