@@ -19,6 +19,9 @@ function describeError(error: unknown): string {
 // npm runs a script in its package's directory; relative file arguments refer to the caller's.
 process.chdir(process.env.INIT_CWD ?? '.');
 
+// A reader such as `head` can close the pipe before the output ends.
+process.stdout.on('error', (error) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+
 const program = new Command('workface').description('Administer a Workface server');
 addUserCommands(program);
 addImportCommands(program);
