@@ -89,8 +89,8 @@ export function Grid(props: GridProps): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
-        ListHeaderComponent={<Stack style={styles.section}>{props.header}</Stack>}
-        ListFooterComponent={<Stack style={styles.section}>{props.footer}</Stack>}
+        ListHeaderComponent={<Stack style={styles.header}>{props.header}</Stack>}
+        ListFooterComponent={<Stack style={styles.footer}>{props.footer}</Stack>}
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             <ListCardItem isFirst={index === 0} isLast={index === rows.length}>
@@ -104,8 +104,9 @@ export function Grid(props: GridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, marginTop: SPACING.sm },
   // A sticky item ignores the list's own padding, so each part brings its gutters.
   item: { paddingHorizontal: GUTTER },
-  section: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  header: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  footer: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
 });

@@ -26,13 +26,19 @@ export function DayColumns({ children }: { children: ReactNode }): ReactElement 
   return <View style={styles.columns}>{children}</View>;
 }
 
-function getCellColors(cell: HoursCell): { fill: ColorName; content: ColorName } {
+function getCellColors(
+  cell: HoursCell,
+  isSelected: boolean,
+): Record<'fill' | 'border' | 'content', ColorName> {
   if (cell.violation) {
-    return { fill: 'errorContainer', content: 'error' };
+    return { fill: 'errorContainer', border: 'error', content: 'error' };
   }
-  return cell.hours > 0
-    ? { fill: 'warningContainer', content: 'onSurface' }
-    : { fill: 'surfaceVariant', content: 'onSurfaceVariant' };
+  const fill = cell.hours > 0 ? 'warningContainer' : 'surfaceVariant';
+  return {
+    fill,
+    border: isSelected ? 'accent' : fill,
+    content: cell.hours > 0 ? 'onSurface' : 'onSurfaceVariant',
+  };
 }
 
 export function GridCell({
@@ -42,7 +48,7 @@ export function GridCell({
   onPress,
 }: GridCellProps): ReactElement {
   const { colors } = useTheme();
-  const { fill, content } = getCellColors(cell);
+  const { fill, border, content } = getCellColors(cell, isSelected);
   const isEmpty = cell.hours === 0 && !cell.violation;
   const valueText = cell.violation ? cell.text.trim() : formatNumber(cell.hours);
   const hoursText = `${valueText} ${text.common.hourUnit}`;
@@ -53,7 +59,7 @@ export function GridCell({
   );
   const boxColors = {
     backgroundColor: colors[fill],
-    borderColor: colors[isSelected || cell.violation ? content : fill],
+    borderColor: colors[border],
     borderWidth: isSelected ? 2 : 1,
   };
   const box = (

@@ -13,7 +13,7 @@ scene('a member fills in and submits a week', async ({ stack, seed, app, page, c
 
   await pressButton(page, /Rejected/);
   await capture('rejected');
-  await getRowCells(page, 'A1170').first().click();
+  await pressButton(page, /: 0 h$/);
   await capture('editing-scrolled');
   await pressButton(page, 'Back');
   await pressButton(page, /Approved/);

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lte, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import { addDays, type CalendarDate } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/records';
@@ -36,8 +36,9 @@ export interface TimesheetGrid extends TimesheetWeek {
   suggestedActivities: GridActivity[];
 }
 
+/** Work in progress comes first, then the work that is due nearest to today. */
 function listGridActivities(
-  { database, user }: StoreContext,
+  { database, user, today }: StoreContext,
   condition: SQL | undefined,
 ): Promise<GridActivity[]> {
   return database
@@ -52,7 +53,11 @@ function listGridActivities(
     .leftJoin(wbsNodes, eq(wbsNodes.id, activities.wbsId))
     .leftJoin(projects, eq(projects.id, activities.projectId))
     .where(and(eq(activities.isDeleted, false), condition))
-    .orderBy(desc(eq(activities.status, 'in_progress')), activities.plannedStart, activities.code);
+    .orderBy(
+      desc(eq(activities.status, 'in_progress')),
+      sql`abs(julianday(${activities.plannedFinish}) - julianday(${today}))`,
+      activities.code,
+    );
 }
 
 /** The user's activities outside archived projects, completed ones included. */

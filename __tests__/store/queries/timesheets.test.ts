@@ -51,10 +51,10 @@ describe('getTimesheetGrid', () => {
 
     expect(suggestedActivities.map(({ code }) => code)).toEqual([
       'in progress',
-      'finished today',
-      'overdue',
       'A1',
       'A2',
+      'finished today',
+      'overdue',
     ]);
   });
 

@@ -174,7 +174,7 @@ describe('the exported rows', () => {
     const { monday, timesheet, listCsvLines } = await createApprovedWeek();
     await server.database.$client.query(
       `insert into time_entries (id, version, is_deleted, sequence, timesheet_id, resource_id, activity_id, activity_code, activity_name, day, hours)
-       select gen_random_uuid(), 1, false, 0, $1, $2, gen_random_uuid(), 'B' || number, 'Bulk', $3, 1
+       select gen_random_uuid(), 1, false, -row_number() over (), $1, $2, gen_random_uuid(), 'B' || number, 'Bulk', $3, 1
        from generate_series(1, 3999) number`,
       [timesheet.id, timesheet.resourceId, monday],
     );
