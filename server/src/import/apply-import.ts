@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { insertRows, splitIntoChunks } from '../db/bulk-insert';
+import { insertRows } from '../db/bulk-insert';
 import type { Queryable } from '../db/database';
 import { importBaselines } from '../db/schema/imports';
 import { importedUnits } from '../db/schema/schedule';
@@ -16,6 +16,7 @@ import type { ProjectPreview } from './merge/project-preview';
 import type { Schedule } from './schedule';
 import { ScheduleError } from './schedule-error';
 
+const WRITE_BATCH_SIZE = 1000;
 const MIN_WRITE_COUNT_TO_ANALYZE = 10_000;
 
 export interface ApplyOptions extends PlanOptions {
@@ -42,16 +43,22 @@ async function writePlan(
   plan: ImportPlan,
   onProgress: ApplyOptions['onProgress'],
 ): Promise<void> {
-  const batches = splitIntoChunks(plan.writes);
-  for (const [index, writes] of batches.entries()) {
-    writes.forEach((write) => write(writer));
-    await writer.flush();
-    onProgress?.((index + 1) / batches.length);
+  const writeCount = plan.writes.length;
+  // Each batch is built while PostgreSQL stores the previous one, and is then released.
+  let previousFlush = Promise.resolve();
+  while (plan.writes.length > 0) {
+    plan.writes.splice(0, WRITE_BATCH_SIZE).forEach((write) => write(writer));
+    await previousFlush;
+    previousFlush = writer.flush();
+    onProgress?.(1 - plan.writes.length / writeCount);
   }
-  await insertRows(writer.database, importBaselines, plan.baselines, 'recordId');
+  await Promise.all([
+    previousFlush,
+    insertRows(writer.database, importBaselines, plan.baselines, 'recordId'),
+  ]);
   await insertRows(writer.database, importedUnits, plan.importedUnits, 'assignmentId');
   await recalculateActualUnits(writer, plan.changedActivityIds);
-  if (plan.writes.length >= MIN_WRITE_COUNT_TO_ANALYZE) {
+  if (writeCount >= MIN_WRITE_COUNT_TO_ANALYZE) {
     // Until autovacuum runs, PostgreSQL would plan the next pulls for the tables' previous sizes.
     await writer.database.execute(sql`
       analyze (skip_locked) activities (id, project_id, wbs_id, sequence), wbs_nodes (id, parent_id, sequence),

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getAssignmentKey } from '../../../domain/natural-keys';
-import { getNaturalId } from '../../src/sync/push/rules/checks';
+import { getNaturalId } from '../../src/sync/natural-id';
 import { useImportFixture } from './import-fixture';
 import { PUMP_STATION } from './schedule-files';
 

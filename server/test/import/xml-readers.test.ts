@@ -98,6 +98,18 @@ describe('Microsoft Project XML', () => {
     expect(udfValues.map(({ value }) => value)).toEqual(['00100', 'true', '1250.5']);
   });
 
+  test('resolves a custom field’s value in its lookup table', async () => {
+    const guid = '11111111-2222-3333-4444-555555555555';
+    const xml = MSPDI.replace('<Value>S</Value>', `$&<FieldGUID>${guid}</FieldGUID>`).replace(
+      '<Value>00100</Value>',
+      `<Value>2</Value><ValueGUID>${guid}</ValueGUID>`,
+    );
+
+    const { udfValues } = await readSchedule(xml);
+
+    expect(udfValues[0].value).toBe('S');
+  });
+
   test('reads outline codes', async () => {
     const { codeTypes, activityCodes } = await readSchedule(MSPDI);
 

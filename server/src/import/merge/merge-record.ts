@@ -18,7 +18,7 @@ export interface MergeScope {
 }
 
 function isSameValue(first: unknown, second: unknown): boolean {
-  return first === second || (typeof first === 'object' && isDeepStrictEqual(first, second));
+  return first === second || (Array.isArray(first) && isDeepStrictEqual(first, second));
 }
 
 function hasSameFields<E extends Entity>(
@@ -152,7 +152,7 @@ export function mergeRecord<E extends Entity>(
   const sharedFields = policy.sharedGroups.flatMap((group) => group.fields);
   const fields = pickFields(fileFields, sharedFields);
   const baseline: Baseline<E> = { recordId: id, matchKeys, fields, details, isInFile: true };
-  if (!isDeepStrictEqual(baseline, stored?.baseline)) {
+  if (!stored || JSON.stringify(baseline) !== JSON.stringify(stored.baseline)) {
     scope.plan.baselines.push(baseline);
   }
   if (stored) {

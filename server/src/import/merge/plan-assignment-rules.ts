@@ -1,7 +1,7 @@
 import { getAssignmentKey } from '../../../../domain/natural-keys';
 import type { AssignmentRule } from '../../../../domain/records';
 import { selectRecords } from '../../db/record-queries';
-import { getNaturalId } from '../../sync/push/rules/checks';
+import { getNaturalId } from '../../sync/natural-id';
 import type { AssignmentMatching } from './plan-child-records';
 import type { ProjectStructure } from './plan-structure';
 import type { ProjectContext } from './project-context';

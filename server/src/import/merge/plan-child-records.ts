@@ -6,7 +6,7 @@ import {
   getUdfValueKey,
 } from '../../../../domain/natural-keys';
 import { createStepProgress } from '../../../../domain/steps';
-import { getNaturalId } from '../../sync/push/rules/checks';
+import { getNaturalId } from '../../sync/natural-id';
 import { getRequired, groupBy, removeDuplicates } from '../collections';
 import { getDatePart } from '../local-date-time';
 import { matchRecords, type Matching, type MatchRules } from './match-records';

@@ -58,33 +58,24 @@ export class AmbiguousEncodingError extends ScheduleError {
   }
 }
 
-function* listImportedTexts(schedule: Schedule): Generator<string> {
-  // Activities come first, because a planner recognizes their names best.
-  const { format, warnings, activities, ...otherLists } = schedule;
-  for (const items of [activities, ...Object.values(otherLists)]) {
-    for (const item of items) {
-      for (const value of Object.values(item).flat()) {
-        if (typeof value === 'string') {
-          yield value;
-        }
-      }
-    }
-  }
-}
-
-/** Returns short excerpts of the first texts that match `pattern`. */
+/** Returns short excerpts of the first imported texts that match `pattern`. */
 export function findTextSamples(schedule: Schedule, pattern = NON_ASCII_PATTERN): string[] {
   const samples = new Set<string>();
-  for (const text of listImportedTexts(schedule)) {
-    const index = text.search(pattern);
-    if (index >= 0) {
-      samples.add(
-        text.slice(Math.max(0, index - SAMPLE_CONTEXT_LENGTH), index + 2 * SAMPLE_CONTEXT_LENGTH),
-      );
-    }
-    if (samples.size === MAX_SAMPLE_COUNT) {
-      break;
+
+  function collectSamples(value: unknown): void {
+    if (typeof value === 'string') {
+      const index = value.search(pattern);
+      if (index >= 0 && samples.size < MAX_SAMPLE_COUNT) {
+        const startIndex = Math.max(0, index - SAMPLE_CONTEXT_LENGTH);
+        samples.add(value.slice(startIndex, index + 2 * SAMPLE_CONTEXT_LENGTH));
+      }
+    } else if (typeof value === 'object' && value !== null) {
+      Object.values(value).forEach(collectSamples);
     }
   }
+
+  // Activities come first, because a planner recognizes their names best.
+  const { activities, ...otherContent } = schedule;
+  collectSamples([activities, otherContent]);
   return [...samples];
 }

@@ -15,10 +15,10 @@ import { WarningLog } from './warning-log';
 import { readXer } from './xer';
 
 /** chardet reads about 5 MB a second, so it gets the start of the file only. */
-const HEAD_BYTES = 128 * 1024;
+const HEAD_BYTES = 64 * 1024;
 const CHUNK_BYTES = 1024 * 1024;
-/** The characters that XML forbids. PostgreSQL also refuses NUL in text. */
-const CONTROL_CHARACTERS = /[^\t\n\r -\uFFFD]/g;
+/** The characters that XML forbids, and the byte order marks that P6 leaves inside notes. */
+const IGNORED_CHARACTERS = /[^\t\n\r -\uFEFE\uFF00-\uFFFD]/g;
 
 const READERS = { xer: readXer, pmxml: readPmxml, mspdi: readMspdi };
 const ACTIVITY_END_TAGS = { pmxml: '</Activity>', mspdi: '</Task>' };
@@ -38,7 +38,7 @@ async function* readChunks(
   const decoder = iconv.getDecoder(encoding);
   const stream = createReadStream(path, { highWaterMark: CHUNK_BYTES });
   for await (const bytes of stream) {
-    yield decoder.write(bytes).replace(CONTROL_CHARACTERS, '');
+    yield decoder.write(bytes).replace(IGNORED_CHARACTERS, '');
     onBytesRead(stream.bytesRead);
   }
   yield decoder.end() ?? '';

@@ -7,8 +7,8 @@ const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const MAX_MAGNITUDE = 1e15;
 const DATE_TIME_PATTERN =
   /^([1-9]\d{3}-\d\d-\d\d)(?:[ T]([01]?\d|2[0-3]):([0-5]\d)(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)?)?$/;
-const BYTE_ORDER_MARKS_AND_LONE_SURROGATES = /[\uFEFF\p{Surrogate}]/gu;
 const MAX_QUOTED_LENGTH = 40;
+const MIN_SHARED_SUBSTRING_LENGTH = 13;
 
 /**
  * An XER row or an XML element. Each getter returns null or '' for an empty or absent field, and
@@ -24,9 +24,20 @@ export abstract class SourceRecord {
     return text;
   }
 
+  protected unescapeText(text: string): string {
+    return text;
+  }
+
+  /** For a value that is parsed and not kept, such as a number. */
+  private getToken(field: string): string {
+    return this.getRawValue(field).trim();
+  }
+
   /** Has no length limit, because markup can embed images that the import discards. */
   getMarkup(field: string): string {
-    return this.getRawValue(field).replace(BYTE_ORDER_MARKS_AND_LONE_SURROGATES, '');
+    const text = this.unescapeText(this.getRawValue(field));
+    // A V8 substring keeps its whole chunk of the file in memory; a copy does not.
+    return text.length < MIN_SHARED_SUBSTRING_LENGTH ? text : Buffer.from(text).toString();
   }
 
   getUntrimmedText(field: string): string {
@@ -52,11 +63,11 @@ export abstract class SourceRecord {
   }
 
   getFlag(field: string): boolean {
-    return ['y', '1', 'true'].includes(this.getText(field).toLowerCase());
+    return ['y', '1', 'true'].includes(this.getToken(field).toLowerCase());
   }
 
   getNumber(field: string): number | null {
-    const text = this.getText(field);
+    const text = this.getToken(field);
     if (text === '') {
       return null;
     }
@@ -70,11 +81,11 @@ export abstract class SourceRecord {
 
   /** Returns the first of `fields` that has a value. */
   getDateTime(...fields: string[]): LocalDateTime | null {
-    const field = fields.find((candidate) => this.getText(candidate) !== '');
+    const field = fields.find((candidate) => this.getToken(candidate) !== '');
     if (field === undefined) {
       return null;
     }
-    const [, date, hour, minute] = DATE_TIME_PATTERN.exec(this.getText(field)) ?? [];
+    const [, date, hour, minute] = DATE_TIME_PATTERN.exec(this.getToken(field)) ?? [];
     if (date === undefined || !isCalendarDate(date)) {
       throw this.createValueError(field, 'a date like 2027-03-08 08:00');
     }
@@ -82,7 +93,7 @@ export abstract class SourceRecord {
   }
 
   getEnum<Value>(field: string, valuesByText: ReadonlyMap<string, Value>): Value | null {
-    const text = this.getText(field);
+    const text = this.getToken(field);
     const value = valuesByText.get(text);
     if (value === undefined && text !== '') {
       throw this.createValueError(field, `one of ${[...valuesByText.keys()].join(', ')}`);
@@ -92,7 +103,7 @@ export abstract class SourceRecord {
 
   /** XER writes a GUID's 16 bytes in base64, and XML writes the same bytes in hexadecimal. */
   getGuid(field: string): string | null {
-    const text = this.getText(field);
+    const text = this.getToken(field);
     const digits = /^[\w+/]{22}(==)?$/.test(text)
       ? Buffer.from(text, 'base64').toString('hex')
       : text.replace(/[{}-]/g, '').toLowerCase();
@@ -100,7 +111,7 @@ export abstract class SourceRecord {
   }
 
   createValueError(field: string, expectedValue: string): ScheduleError {
-    const value = this.getText(field).slice(0, MAX_QUOTED_LENGTH);
+    const value = this.getToken(field).slice(0, MAX_QUOTED_LENGTH);
     return new ScheduleError(
       `Line ${this.lineNumber}: ${field} is “${value}”, but must be ${expectedValue}.`,
     );

@@ -5,7 +5,7 @@ import { SourceRecord } from './source-record';
 /** A bare CR ends a line only before a marker, because notes contain it too. */
 const LINE_BREAK_PATTERN = /\r?\n|\r(?=%[TFRE])/;
 const MAX_LINE_LENGTH = 32_000_000;
-const ENCODED_LINE_BREAK = '\x7F\x7F';
+
 const HEADER_CURRENCY_INDEX = 8;
 
 interface XerTable {
@@ -31,8 +31,12 @@ export class XerRow extends SourceRecord {
 
   protected getRawValue(column: string): string {
     const index = this.columnIndexes.get(column);
-    const value = index === undefined ? '' : (this.values[index] ?? '');
-    return value.replaceAll('""', '"').replaceAll(ENCODED_LINE_BREAK, '\n');
+    return index === undefined ? '' : (this.values[index] ?? '');
+  }
+
+  /** P6 doubles each quote, and writes a line break as two DEL characters. */
+  protected override unescapeText(text: string): string {
+    return text.replace(/""|\x7F\x7F/g, (escape) => (escape === '""' ? '"' : '\n'));
   }
 
   /** `12.5` is not grouped even where `.` is the currency's group symbol, so it stays 12.5. */
