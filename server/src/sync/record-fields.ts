@@ -39,14 +39,13 @@ export function getOwningActivityId(entity: Entity, record: LinkedRecord): strin
 
 /** The fields of `patch` whose values differ from those of `record`. */
 export function listChangedFields(record: object, patch: object): string[] {
-  const currentValues: FieldValues = { ...record };
-  return Object.entries(patch)
-    .filter(([field, value]) => !isDeepStrictEqual(currentValues[field], value))
-    .map(([field]) => field);
+  return Object.keys(patch).filter(
+    (field) => !isDeepStrictEqual(Reflect.get(record, field), Reflect.get(patch, field)),
+  );
 }
 
 export function pickFields(source: object, fields: readonly string[]): FieldValues {
-  return Object.fromEntries(Object.entries(source).filter(([field]) => fields.includes(field)));
+  return Object.fromEntries(fields.map((field) => [field, Reflect.get(source, field)]));
 }
 
 export function omitSyncFields(record: object): FieldValues {

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { importedUnits } from '../../src/db/schema/schedule';
 import { useTestServer } from '../support/test-server';
 import { getTimeEntryKey } from '../../../domain/natural-keys';
-import { getNaturalId } from '../../src/sync/push/rules/checks';
+import { getNaturalId } from '../../src/sync/natural-id';
 import { buildCreation, buildDeletion, buildUpdate, getMissingBase } from './support/changes';
 import {
   buildActivity,

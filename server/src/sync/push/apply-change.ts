@@ -2,7 +2,6 @@ import type { Entity } from '../../../../domain/entities';
 import { LICENSE_INACTIVE } from '../../../../domain/permissions';
 import { RuleViolationError } from '../../../../domain/rule-violation';
 import type { ChangedBy } from '../../db/schema/sync';
-import { listChangedFields } from '../record-fields';
 import { buildEdit, validatePatchFields } from './build-edit';
 import type { Change } from './parse-request';
 import { assertRule } from './rules/checks';
@@ -63,11 +62,11 @@ async function writeEdit<E extends Entity>(
 }
 
 /** A deletion stores none of the patch's other fields. */
-function isAlreadyApplied<E extends Entity>({ current, patch }: Edit<E>): boolean {
+function isAlreadyApplied<E extends Entity>({ current, patch, changedFields }: Edit<E>): boolean {
   if (!current) {
     return false;
   }
-  return patch.isDeleted ? current.isDeleted : listChangedFields(current, patch).length === 0;
+  return patch.isDeleted ? current.isDeleted : changedFields.length === 0;
 }
 
 /** Returns the edit to write, or the outcome of a change that writes nothing. */

@@ -95,11 +95,8 @@ export async function applyPushes(
   const resultKeys = pushes.flatMap((push) =>
     push.changes.map(({ id }) => ({ userId: push.user.id, changeId: id })),
   );
-  const userIds = pushes.map(({ user }) => user.id);
-  await Promise.all([
-    storedResults.load(resultKeys),
-    preloadFromPatches(records, userIds, changes),
-  ]);
+  const users = pushes.map(({ user }) => user);
+  await Promise.all([storedResults.load(resultKeys), preloadFromPatches(records, users, changes)]);
   await preloadParentActivities(records, changes);
 
   const appliedPushes: AppliedPush[] = [];

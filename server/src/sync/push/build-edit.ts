@@ -1,9 +1,10 @@
 import { SERVER_OWNED_FIELDS, type Entity, type RecordByEntity } from '../../../../domain/entities';
 import { RuleViolationError, type RuleViolation } from '../../../../domain/rule-violation';
+import { getNaturalId } from '../natural-id';
 import { listChangedFields, omitSyncFields } from '../record-fields';
 import { recordSchemas, type RecordSchemas } from '../record-schemas';
 import { describeSchemaError, type Change } from './parse-request';
-import { assertRule, getNaturalId } from './rules/checks';
+import { assertRule } from './rules/checks';
 import type { Edit, EntityRules, PushContext } from './rules/entity-rules';
 
 const RECORD_NOT_FOUND: RuleViolation = {
@@ -52,14 +53,16 @@ export async function buildEdit<E extends Entity>(
   current: RecordByEntity[E] | null,
 ): Promise<Edit<E>> {
   const { patch } = change;
+  const changedFields = listChangedFields(current ?? {}, patch);
   if (!current) {
-    return { patch, current, next: await buildNewRecord(context, rules, change), isNew: true };
+    const next = await buildNewRecord(context, rules, change);
+    return { patch, current, next, changedFields, isNew: true };
   }
   const next: RecordByEntity[E] = { ...current, ...patch };
   for (const field of rules.immutableFields ?? []) {
     next[field] = current[field];
   }
-  return { patch, current, next, isNew: current.isDeleted && !next.isDeleted };
+  return { patch, current, next, changedFields, isNew: current.isDeleted && !next.isDeleted };
 }
 
 function validateNaturalKeyPatch<E extends Entity>(entity: E, edit: Edit<E>, key: string): void {
@@ -81,7 +84,7 @@ export function validatePatchFields<E extends Entity>(
   edit: Edit<E>,
 ): void {
   const { immutableFields = [], requiredTextFields = [], fieldGroup = [] } = rules;
-  const changedFields = listChangedFields(edit.current ?? {}, edit.patch);
+  const { changedFields } = edit;
   for (const field of edit.current ? immutableFields : []) {
     assertRule(!changedFields.includes(field), describeInvalidPatch(`${field} cannot change`));
   }

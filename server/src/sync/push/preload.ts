@@ -1,6 +1,6 @@
 import type { Entity } from '../../../../domain/entities';
 import { ORGANIZATION_ID } from '../../../../domain/natural-keys';
-import type { FieldValues } from '../../db/schema/sync';
+import { isPlanner, type Actor } from '../../../../domain/permissions';
 import type { Change } from './parse-request';
 import type { RecordCache } from './record-cache';
 
@@ -19,8 +19,10 @@ const ENTITY_BY_REFERENCE_FIELD: Record<string, Entity> = {
   wbsId: 'wbsNode',
 };
 
-function listTexts(sources: readonly FieldValues[], field: string): string[] {
-  return sources.map((source) => source[field]).filter((value) => typeof value === 'string');
+function listTexts(sources: readonly object[], field: string): string[] {
+  return sources
+    .map((source) => Reflect.get(source, field))
+    .filter((value) => typeof value === 'string');
 }
 
 function listTargetIds(changes: readonly Change[], entity: Entity): string[] {
@@ -30,11 +32,11 @@ function listTargetIds(changes: readonly Change[], entity: Entity): string[] {
 /** Loads the users, each change's record, and the records that the patches refer to. */
 export async function preloadFromPatches(
   records: RecordCache,
-  userIds: string[],
+  users: readonly Actor[],
   changes: readonly Change[],
 ): Promise<void> {
-  const patches: FieldValues[] = changes.map(({ patch }) => ({ ...patch }));
-  const idsByEntity = new Map<Entity, string[]>([['user', userIds]]);
+  const patches = changes.map(({ patch }) => patch);
+  const idsByEntity = new Map<Entity, string[]>([['user', users.map(({ id }) => id)]]);
   const addIds = (entity: Entity, ids: string[]): void => {
     idsByEntity.set(entity, [...(idsByEntity.get(entity) ?? []), ...ids]);
   };
@@ -46,7 +48,9 @@ export async function preloadFromPatches(
   }
   const timesheetIds = idsByEntity.get('timesheet') ?? [];
   addIds('organization', timesheetIds.length > 0 ? [ORGANIZATION_ID] : []);
-  const activityIds = [...listTargetIds(changes, 'activity'), ...listTexts(patches, 'activityId')];
+  // A planner edits an activity without being assigned to it.
+  const editedActivityIds = users.every(isPlanner) ? [] : listTargetIds(changes, 'activity');
+  const activityIds = [...editedActivityIds, ...listTexts(patches, 'activityId')];
 
   await Promise.all([
     ...[...idsByEntity].map(([entity, ids]) => records.load(entity, 'id', ids)),
@@ -62,9 +66,9 @@ export async function preloadParentActivities(
   records: RecordCache,
   changes: readonly Change[],
 ): Promise<void> {
-  const targets: FieldValues[] = changes.map(({ entity, entityId }) => ({
-    ...records.findLoaded(entity, entityId),
-  }));
+  const targets = changes.flatMap(
+    ({ entity, entityId }) => records.findLoaded(entity, entityId) ?? [],
+  );
   const activityIds = listTexts(targets, 'activityId');
   await Promise.all([
     records.load('activity', 'id', activityIds),

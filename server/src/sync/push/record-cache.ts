@@ -5,8 +5,8 @@ import type { RecordPatch, RecordWriter } from '../write/record-writer';
 type RecordMaps = { [E in Entity]?: Map<string, RecordByEntity[E]> };
 
 /**
- * The records that one transaction of pushes reads and writes. Each lookup queries PostgreSQL at most once, and sees
- * earlier writes although the writer still buffers them.
+ * The records that one transaction of pushes reads and writes. Each lookup queries PostgreSQL at
+ * most once, and sees earlier writes although the writer still buffers them.
  */
 export class RecordCache {
   private readonly recordMaps: RecordMaps = {};

@@ -24,7 +24,7 @@ export interface Author {
 export type RecordPatch<E extends Entity> = Partial<RecordByEntity[E]>;
 export type HistoryRow = typeof history.$inferSelect;
 
-type SequencedRecord = FieldValues & { sequence: number };
+type SequencedRecord = Pick<SyncedRecord, 'id'> & { sequence: number };
 
 /**
  * Buffers the writes of one transaction and sends them set-based. Queries see a buffered write only
@@ -53,7 +53,9 @@ export class RecordWriter {
     id: string,
     fields: Fields,
   ): Fields & SyncedRecord {
-    const record = { ...fields, id, version: 1, versionId: randomUUID(), isDeleted: false };
+    const syncFields = { id, version: 1, versionId: randomUUID(), isDeleted: false };
+    // Here and in `addRow`, a spread that adds properties is several times slower on Node 20.
+    const record = Object.assign({}, fields, syncFields);
     // Copying every imported record into the history would double the cost of an import.
     this.addHistoryRow(
       entity,
@@ -118,7 +120,7 @@ export class RecordWriter {
   private addRow(entity: Entity, previous: SyncedRecord | null, record: SyncedRecord): void {
     this.lastSequence += 1;
     const rowsById = this.rowsByEntity.get(entity) ?? new Map<string, SequencedRecord>();
-    rowsById.set(record.id, { ...record, sequence: this.lastSequence });
+    rowsById.set(record.id, Object.assign({}, record, { sequence: this.lastSequence }));
     this.rowsByEntity.set(entity, rowsById);
     this.audience.addWrite(entity, previous, record);
   }

@@ -11,7 +11,7 @@ import {
 import { createInitialProgress } from '../../../../domain/progress';
 import type { Project, SyncedRecord, TimeEntry, User } from '../../../../domain/records';
 import { DEFAULT_PERIOD_SETTINGS, getPeriod } from '../../../../domain/timesheets';
-import { getNaturalId } from '../../../src/sync/push/rules/checks';
+import { getNaturalId } from '../../../src/sync/natural-id';
 import { buildCreation, buildUpdate, getMissingBase } from './changes';
 
 export const MONDAY = '2027-03-08';

@@ -1,6 +1,4 @@
-import { v5 as createUuidV5 } from 'uuid';
 import type { Entity, RecordByEntity } from '../../../../../domain/entities';
-import { NATURAL_KEY_NAMESPACE } from '../../../../../domain/natural-keys';
 import {
   canUpdateActivity,
   isPlanner,
@@ -9,7 +7,6 @@ import {
 } from '../../../../../domain/permissions';
 import { RuleViolationError, type RuleViolation } from '../../../../../domain/rule-violation';
 import { isResourceAssigned } from '../../read-access';
-import { listChangedFields } from '../../record-fields';
 import type { Edit, PushContext } from './entity-rules';
 
 const REFERENCE_LABELS = {
@@ -26,10 +23,6 @@ export function assertRule(condition: boolean, violation: RuleViolation): assert
   if (!condition) {
     throw new RuleViolationError(violation);
   }
-}
-
-export function getNaturalId(key: string): string {
-  return createUuidV5(key, NATURAL_KEY_NAMESPACE);
 }
 
 /** `getInitialValues` of an entity whose creating patch holds every field. */
@@ -59,8 +52,7 @@ export function isSetting<E extends Entity>(
   edit: Edit<E>,
   ...fields: (keyof RecordByEntity[E] & string)[]
 ): boolean {
-  const changedFields = listChangedFields(edit.current ?? {}, edit.patch);
-  return edit.isNew || fields.some((field) => changedFields.includes(field));
+  return edit.isNew || fields.some((field) => edit.changedFields.includes(field));
 }
 
 export async function isAssigned(context: PushContext, activityId: string): Promise<boolean> {
@@ -88,8 +80,7 @@ export function authorizeFields<E extends Entity>(
   edit: Edit<E>,
   assigneeFields: readonly string[],
 ): void {
-  const changedFields = listChangedFields(edit.current ?? {}, edit.patch);
-  if (edit.isNew || changedFields.some((field) => !assigneeFields.includes(field))) {
+  if (edit.isNew || edit.changedFields.some((field) => !assigneeFields.includes(field))) {
     authorizePlanner(context);
   }
 }

@@ -18,6 +18,8 @@ export interface Edit<E extends Entity> {
   current: RecordByEntity[E] | null;
   /** The record with the patch applied. */
   next: RecordByEntity[E];
+  /** The fields of the patch that differ from `current`. */
+  changedFields: string[];
   /** The edit creates the record, or restores a deleted one. */
   isNew: boolean;
 }

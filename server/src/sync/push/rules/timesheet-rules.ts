@@ -14,13 +14,8 @@ import {
   validateTimeEntryEdit,
   validateTimesheetTransition,
 } from '../../../../../domain/timesheets';
-import {
-  assertRule,
-  authorizePlanner,
-  getNaturalId,
-  getReferencedRecord,
-  isAssigned,
-} from './checks';
+import { getNaturalId } from '../../natural-id';
+import { assertRule, authorizePlanner, getReferencedRecord, isAssigned } from './checks';
 import type { EntityRules, PushContext } from './entity-rules';
 
 const NOT_OWN_TIMESHEET: RuleViolation = {
