@@ -29,7 +29,7 @@ export function isActivityChild(entity: Entity): boolean {
   return ACTIVITY_CHILD_ENTITIES.some((childEntity) => childEntity === entity);
 }
 
-/** The activity whose history lists the record's versions. A relationship counts for its successor. */
+/** The activity whose history lists the record. A relationship counts for its successor. */
 export function getOwningActivityId(entity: Entity, record: LinkedRecord): string | null {
   if (entity === 'activity') {
     return record.id;

@@ -64,7 +64,8 @@ const SELECT_ENTRIES_SQL = `
     new_values - 'isDeleted' as "newValues",
     users.name as "userName",
     ${CHANGED_AT_SQL} as "changedAt",
-    activities.id as "activityId", activities.code as "activityCode", activities.name as "activityName"
+    activities.id as "activityId",
+    activities.code as "activityCode", activities.name as "activityName"
   ${FROM_SQL}`;
 
 /** Newest first. The child records that an import created with the activity are not listed. */

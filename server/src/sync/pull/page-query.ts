@@ -37,7 +37,9 @@ function buildEntityJsonSql(entity: Entity): string {
     select '"${entity}":[' || string_agg(row_to_json(record)::text, ',') || ']'
     from (
       ${buildRecordSelectSql(entity)}
-      where sequence = any((select sequences from page_by_entity where entity = '${entity}')::bigint[])
+      where sequence = any(
+        (select sequences from page_by_entity where entity = '${entity}')::bigint[]
+      )
     ) record
   )`;
 }

@@ -45,7 +45,8 @@ function formatReply(
   isReset: boolean,
 ): string {
   const cursorJson = JSON.stringify(formatCursor(cursor));
-  return `{"records":{${recordsJson}},"cursor":${cursorJson},"hasMore":${hasMore},"isReset":${isReset}}`;
+  const flagsJson = `"hasMore":${hasMore},"isReset":${isReset}`;
+  return `{"records":{${recordsJson}},"cursor":${cursorJson},${flagsJson}}`;
 }
 
 /** Returns the reply of `GET /changes` as JSON text. */
