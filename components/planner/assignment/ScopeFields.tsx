@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { FormCard } from '@/components/planner/FormCard';
 import { createResourceOptions, createWbsOptions } from '@/components/planner/options';
@@ -35,6 +35,7 @@ export function ScopeFields({
   const projectScope = { projectId: project.id, wbsId: project.wbsRootId, sourceResourceId: null };
   const assignedCounts = useScopeCoverage(projectScope).data?.assignedCounts ?? {};
   const sourceResources = resources.filter(({ resource }) => resource.id in assignedCounts);
+  const wbsOptions = useMemo(() => createWbsOptions(nodes, text.planner.wbs.wholeProject), [nodes]);
   const hint = activityCount === undefined ? undefined : assignText.covers(activityCount);
   return (
     <FormCard>
@@ -59,7 +60,7 @@ export function ScopeFields({
         <Dropdown
           label={text.planner.wbs.label}
           hint={hint}
-          options={createWbsOptions(nodes, text.planner.wbs.wholeProject)}
+          options={wbsOptions}
           value={scope.wbsId}
           onChange={(wbsId) => onChange({ ...scope, wbsId })}
         />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import { NAME_RULES } from '@/components/planner/form-rules';
@@ -33,6 +33,10 @@ export function IdentityFields({ plan }: { plan: ActivityPlan }): ReactElement {
   const { field: wbsField } = useController({ control, name: 'wbsId' });
   const [isCodeSuggested, setIsCodeSuggested] = useState(!plan.activity);
   const profile = useProfile();
+  const wbsOptions = useMemo(
+    () => createWbsOptions(plan.nodes, text.planner.wbs.topLevel),
+    [plan.nodes],
+  );
 
   /** The ID and the resources of a new activity follow its node until the user changes them. */
   function changeWbs(wbsId: string): void {
@@ -59,7 +63,7 @@ export function IdentityFields({ plan }: { plan: ActivityPlan }): ReactElement {
       />
       <Dropdown
         label={text.planner.wbs.label}
-        options={createWbsOptions(plan.nodes, text.planner.wbs.topLevel)}
+        options={wbsOptions}
         value={wbsField.value}
         onChange={changeWbs}
       />
