@@ -29,6 +29,22 @@ test('a row starts on a swipe right and completes on a swipe left', async ({
   await expect(page.getByRole('tab', { name: 'Steps' })).toBeHidden();
 });
 
+test('a short drag changes nothing, and the row opens afterwards', async ({
+  stack,
+  seed,
+  app,
+  page,
+}) => {
+  await app.signIn(stack, seed.member.user.email);
+  const row = page.getByRole('button', { name: /^Strip forms, east wall/ });
+
+  await dragHorizontally(page, row, 40);
+  await expect(row).toHaveAccessibleName(/Not started/);
+
+  await row.click();
+  await expect(page.getByRole('radio', { name: 'Not started' })).toBeChecked();
+});
+
 test('dragging the plot moves its pins', async ({ stack, seed, app, page }) => {
   await app.signIn(stack, seed.member.user.email);
   await app.openTab('Map');

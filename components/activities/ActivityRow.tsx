@@ -5,6 +5,7 @@ import { ActivityStatusTag, Card, IconButton, Row, Text, Touchable } from '@/com
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { listQuickStatuses } from '@/domain/activity-filters';
 import type { CalendarDate } from '@/domain/dates';
+import { useSwipeAwarePress } from '@/hooks/use-swipe-aware-press';
 import { text } from '@/locales';
 import type { ActivityListRow } from '@/store/queries/activity-list';
 
@@ -32,7 +33,8 @@ export const ActivityRow = memo(function ActivityRow({
   actions,
 }: ActivityRowProps): ReactElement {
   const quickStatuses = isReadOnly ? [] : listQuickStatuses(row);
-  const openActivity = (): void => actions.open(row.id);
+  const { guardPress, ...swipeHandlers } = useSwipeAwarePress();
+  const openActivity = guardPress(() => actions.open(row.id));
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const status = quickStatuses.find((name) => name === nativeEvent.actionName);
@@ -44,6 +46,7 @@ export const ActivityRow = memo(function ActivityRow({
   return (
     <QuickUpdateSwipe
       statuses={quickStatuses}
+      {...swipeHandlers}
       onSelect={(status) => actions.quickUpdate(row, status)}
     >
       <Card style={styles.card}>
@@ -71,7 +74,7 @@ export const ActivityRow = memo(function ActivityRow({
           <Touchable
             aria-label={text.activities.quickUpdate(row.code)}
             isDisabled={quickStatuses.length === 0}
-            onPress={() => actions.openQuickUpdate(row)}
+            onPress={guardPress(() => actions.openQuickUpdate(row))}
             style={styles.status}
           >
             <ActivityStatusTag status={row.status} hasMenu={quickStatuses.length > 0} />
@@ -94,7 +97,7 @@ export const ActivityRow = memo(function ActivityRow({
           color={row.isStarred ? 'indicator' : 'outline'}
           label={row.isStarred ? text.activities.unstar(row.code) : text.activities.star(row.code)}
           isDisabled={isReadOnly}
-          onPress={() => actions.saveStar(row.id, !row.isStarred)}
+          onPress={guardPress(() => actions.saveStar(row.id, !row.isStarred))}
           style={styles.star}
         />
       </Card>

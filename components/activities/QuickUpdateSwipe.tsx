@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -33,6 +33,8 @@ function SwipeAction({ status }: { status: QuickStatus }): ReactElement {
 interface QuickUpdateSwipeProps {
   statuses: QuickStatus[];
   onSelect: (status: QuickStatus) => void;
+  onPointerStart: () => void;
+  onSwipeStart: () => void;
   children: ReactNode;
 }
 
@@ -40,10 +42,11 @@ interface QuickUpdateSwipeProps {
 export function QuickUpdateSwipe({
   statuses,
   onSelect,
+  onPointerStart,
+  onSwipeStart,
   children,
 }: QuickUpdateSwipeProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isDragging, setIsDragging] = useState(false);
 
   function createActionRenderer(status: QuickStatus): (() => ReactElement) | undefined {
     return statuses.includes(status) ? () => <SwipeAction status={status} /> : undefined;
@@ -55,6 +58,11 @@ export function QuickUpdateSwipe({
     if (statuses.includes(status)) {
       onSelect(status);
     }
+  }
+
+  function observePointerStart(): boolean {
+    onPointerStart();
+    return false;
   }
 
   return (
@@ -69,20 +77,17 @@ export function QuickUpdateSwipe({
       overshootRight={false}
       renderLeftActions={createActionRenderer('in_progress')}
       renderRightActions={createActionRenderer('completed')}
-      onSwipeableOpenStartDrag={() => setIsDragging(true)}
-      onSwipeableWillClose={() => setIsDragging(false)}
+      onSwipeableOpenStartDrag={onSwipeStart}
       onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
     >
-      <View style={isDragging && styles.dragged}>{children}</View>
+      <View onStartShouldSetResponderCapture={observePointerStart}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { marginTop: SPACING.sm, overflow: 'visible' },
-  // Lifting the pointer at the end of a drag must not press the row.
-  dragged: { pointerEvents: 'none' },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

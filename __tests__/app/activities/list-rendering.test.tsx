@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/__tests__/support/app';
 import { LocalSchedule, planDays } from '@/__tests__/support/local-schedule';
 import * as rowModule from '@/components/activities/activity-row';
 
 const ACTIVITY_COUNT = 10_000;
+const ROW_HEIGHT = 80;
 
 /** The test window fits 11 rows, and the list draws a few more on each side. */
 const MAX_RENDERED_ROW_COUNT = 20;
@@ -44,4 +45,18 @@ test('an edit renders only its own row again', async () => {
   await screen.findByRole('button', { name: 'Undo' });
 
   expect(listRenderedCodes().filter((code) => visibleCodes.includes(code))).toEqual(['A10003']);
+});
+
+test('scrolling past the first page loads the next rows', async () => {
+  const [row] = screen.getAllByRole('button', { name: /^Star / });
+
+  fireEvent.scroll(row, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 45 * ROW_HEIGHT },
+      contentSize: { width: 390, height: 51 * ROW_HEIGHT },
+      layoutMeasurement: { width: 390, height: 844 },
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Star A10052' })).toBeOnTheScreen();
 });
