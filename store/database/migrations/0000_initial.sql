@@ -1,3 +1,12 @@
+CREATE TABLE `noteDrafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`activityId` text NOT NULL,
+	`topic` text NOT NULL,
+	`body` text NOT NULL,
+	`version` integer NOT NULL,
+	`versionId` text
+);
+--> statement-breakpoint
 CREATE TABLE `activities` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,
@@ -219,6 +228,7 @@ CREATE TABLE `timeEntries` (
 );
 --> statement-breakpoint
 CREATE INDEX `timeEntries_timesheetId` ON `timeEntries` (`timesheetId`);--> statement-breakpoint
+CREATE INDEX `timeEntries_resourceId` ON `timeEntries` (`resourceId`,`day`);--> statement-breakpoint
 CREATE TABLE `timesheets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,
@@ -287,6 +297,18 @@ CREATE TABLE `wbsNodes` (
 );
 --> statement-breakpoint
 CREATE INDEX `wbsNodes_parentId` ON `wbsNodes` (`parentId`);--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`targetType` text NOT NULL,
+	`targetId` text NOT NULL,
+	`periodStart` text,
+	`offsetMinutes` integer NOT NULL,
+	`isAssignmentRequired` integer NOT NULL,
+	`calendarEventId` text,
+	`eventStartsAt` integer,
+	`isDeleted` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `pendingChanges` (
 	`createdAt` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -321,5 +343,25 @@ CREATE TABLE `syncState` (
 	`pullGeneration` integer DEFAULT 0 NOT NULL,
 	`isResetting` integer DEFAULT false NOT NULL,
 	`lastSyncAt` text,
+	`lastChangeCreatedAt` integer DEFAULT 0 NOT NULL,
 	`isLicenseInactive` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`activityId` text NOT NULL,
+	`activityCode` text NOT NULL,
+	`activityName` text NOT NULL,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`mime` text NOT NULL,
+	`sizeBytes` integer NOT NULL,
+	`durationSeconds` real,
+	`createdAt` text NOT NULL,
+	`localPath` text NOT NULL,
+	`uploadState` text DEFAULT 'pending' NOT NULL,
+	`failedAttemptCount` integer DEFAULT 0 NOT NULL,
+	`nextAttemptAt` integer DEFAULT 0 NOT NULL,
+	`isCellularAllowed` integer DEFAULT false NOT NULL,
+	`errorMessage` text
 );

@@ -142,8 +142,31 @@ CREATE TABLE "address_lookups" (
 	"state" text DEFAULT 'pending' NOT NULL,
 	"lat" double precision,
 	"lon" double precision,
-	"attempt_count" integer DEFAULT 0 NOT NULL,
-	"next_attempt_at" timestamp with time zone DEFAULT now() NOT NULL
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp with time zone DEFAULT now()
+);
+--> statement-breakpoint
+CREATE TABLE "geocoding_cursor" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_baselines" (
+	"record_id" uuid PRIMARY KEY NOT NULL,
+	"match_keys" json NOT NULL,
+	"fields" json NOT NULL,
+	"details" json,
+	"is_in_file" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_jobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"choices" json NOT NULL,
+	"state" json NOT NULL,
+	"progress" double precision,
+	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "organizations" (
@@ -285,6 +308,13 @@ CREATE TABLE "wbs_nodes" (
 	"seq" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "stored_files" (
+	"record_id" uuid NOT NULL,
+	"entity" text NOT NULL,
+	"file_name" uuid NOT NULL,
+	CONSTRAINT "stored_files_record_id_entity_pk" PRIMARY KEY("record_id","entity")
+);
+--> statement-breakpoint
 CREATE TABLE "change_results" (
 	"user_id" uuid NOT NULL,
 	"change_id" uuid NOT NULL,
@@ -360,49 +390,51 @@ CREATE TABLE "timesheets" (
 	"reviewed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
-CREATE INDEX "activity_codes_sequence_index" ON "activity_codes" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "activity_codes_sequence_index" ON "activity_codes" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "activity_codes_activity_id_index" ON "activity_codes" USING btree ("activity_id");--> statement-breakpoint
-CREATE INDEX "attachments_sequence_index" ON "attachments" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "attachments_sequence_index" ON "attachments" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "attachments_activity_id_index" ON "attachments" USING btree ("activity_id");--> statement-breakpoint
-CREATE INDEX "code_types_sequence_index" ON "code_types" USING btree ("sequence");--> statement-breakpoint
-CREATE INDEX "documents_sequence_index" ON "documents" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "code_types_sequence_index" ON "code_types" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_sequence_index" ON "documents" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "documents_activity_id_index" ON "documents" USING btree ("activity_id");--> statement-breakpoint
-CREATE INDEX "notebook_topics_sequence_index" ON "notebook_topics" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "notebook_topics_sequence_index" ON "notebook_topics" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "notebook_topics_activity_id_index" ON "notebook_topics" USING btree ("activity_id");--> statement-breakpoint
-CREATE INDEX "stars_sequence_index" ON "stars" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "stars_sequence_index" ON "stars" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "stars_activity_id_index" ON "stars" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "stars_user_id_index" ON "stars" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "steps_sequence_index" ON "steps" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "steps_sequence_index" ON "steps" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "steps_activity_id_index" ON "steps" USING btree ("activity_id");--> statement-breakpoint
-CREATE INDEX "udf_defs_sequence_index" ON "udf_defs" USING btree ("sequence");--> statement-breakpoint
-CREATE INDEX "udf_values_sequence_index" ON "udf_values" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "udf_defs_sequence_index" ON "udf_defs" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "udf_values_sequence_index" ON "udf_values" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "udf_values_activity_id_index" ON "udf_values" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "resources_sequence_index" ON "resources" USING btree ("sequence");--> statement-breakpoint
-CREATE INDEX "users_sequence_index" ON "users" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "address_lookups_due_at_index" ON "address_lookups" USING btree ("due_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "resources_sequence_index" ON "resources" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_sequence_index" ON "users" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "users_resource_id_index" ON "users" USING btree ("resource_id");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "activities_sequence_index" ON "activities" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "activities_sequence_index" ON "activities" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "activities_project_id_index" ON "activities" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "activities_wbs_id_index" ON "activities" USING btree ("wbs_id");--> statement-breakpoint
-CREATE INDEX "assignment_rules_sequence_index" ON "assignment_rules" USING btree ("sequence");--> statement-breakpoint
-CREATE INDEX "assignments_sequence_index" ON "assignments" USING btree ("sequence");--> statement-breakpoint
+CREATE INDEX "activities_code_index" ON "activities" USING hash ("code");--> statement-breakpoint
+CREATE UNIQUE INDEX "assignment_rules_sequence_index" ON "assignment_rules" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "assignments_sequence_index" ON "assignments" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "assignments_activity_id_index" ON "assignments" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "assignments_resource_id_index" ON "assignments" USING btree ("resource_id");--> statement-breakpoint
-CREATE INDEX "projects_sequence_index" ON "projects" USING btree ("sequence");--> statement-breakpoint
-CREATE INDEX "relationships_sequence_index" ON "relationships" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "projects_sequence_index" ON "projects" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "relationships_sequence_index" ON "relationships" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "relationships_predecessor_id_index" ON "relationships" USING btree ("predecessor_id");--> statement-breakpoint
 CREATE INDEX "relationships_successor_id_index" ON "relationships" USING btree ("successor_id");--> statement-breakpoint
-CREATE INDEX "wbs_nodes_sequence_index" ON "wbs_nodes" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "wbs_nodes_sequence_index" ON "wbs_nodes" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "wbs_nodes_project_id_index" ON "wbs_nodes" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "wbs_nodes_parent_id_index" ON "wbs_nodes" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "history_activity_id_sequence_index" ON "history" USING btree ("activity_id","sequence") WHERE "history"."activity_id" is not null;--> statement-breakpoint
 CREATE INDEX "history_user_edits_index" ON "history" USING btree ("server_time") WHERE "history"."user_id" is not null;--> statement-breakpoint
-CREATE INDEX "time_entries_sequence_index" ON "time_entries" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "time_entries_sequence_index" ON "time_entries" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "time_entries_resource_id_sequence_index" ON "time_entries" USING btree ("resource_id","sequence");--> statement-breakpoint
 CREATE INDEX "time_entries_timesheet_id_index" ON "time_entries" USING btree ("timesheet_id");--> statement-breakpoint
 CREATE INDEX "time_entries_activity_id_index" ON "time_entries" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "time_entries_day_index" ON "time_entries" USING btree ("day");--> statement-breakpoint
-CREATE INDEX "timesheets_sequence_index" ON "timesheets" USING btree ("sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "timesheets_sequence_index" ON "timesheets" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "timesheets_resource_id_sequence_index" ON "timesheets" USING btree ("resource_id","sequence");

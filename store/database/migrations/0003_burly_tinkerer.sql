@@ -1,1 +1,0 @@
-ALTER TABLE `syncState` ADD `lastChangeCreatedAt` integer DEFAULT 0 NOT NULL;
