@@ -1,5 +1,7 @@
 // Adds progress and shortcuts to the planner's page, whose forms also work without a script.
 
+/* global document, fetch, FormData, location, setTimeout, XMLHttpRequest */
+
 const POLL_INTERVAL_MS = 400;
 const UPLOAD_FAILED_MESSAGE = 'The upload did not finish. Check your connection and try again.';
 

@@ -45,6 +45,12 @@ describe('encoding', () => {
     expect(await readSchedule(bytes)).toEqual(await readSchedule(XER));
   });
 
+  test('does not ask because of a byte order mark before a note', async () => {
+    const text = XER.replace('Site week', 'Journée').replaceAll('<HTML>', 'ï»¿<HTML>');
+
+    expect(await readSchedule(iconv.encode(text, 'windows-1252'))).toEqual(await readSchedule(XER));
+  });
+
   test.each(['utf-8', 'utf-16le', 'utf-16be'])('recognizes %s', async (encoding) => {
     const bytes = iconv.encode(CYRILLIC_XER, encoding, { addBOM: true });
 

@@ -113,6 +113,23 @@ test('continues a field on a line without a marker', async () => {
   expect(notebookTopics[0].body).toBe('First\nsecond\nthird');
 });
 
+test('keeps a tab inside a note', async () => {
+  const file = PUMP_STATION.update('TASKMEMO', {}, { task_memo: 'Depth\t1.2 m' });
+
+  const { notebookTopics } = await readSchedule(file.text);
+
+  expect(notebookTopics[0].body).toBe('Depth\t1.2 m');
+});
+
+test.each([
+  ['an empty export flag', { export_flag: '' }],
+  ['an original that is not in the file', { orig_proj_id: 99 }],
+])('imports the only project although it has %s', async (_, values) => {
+  const { projects } = await readSchedule(PUMP_STATION.update('PROJECT', {}, values).text);
+
+  expect(projects).toHaveLength(1);
+});
+
 test('merges exact duplicate relationships and keeps other types of the same pair', async () => {
   const pair = { task_id: 102, pred_task_id: 101, lag_hr_cnt: 0 };
   const file = PUMP_STATION.add('TASKPRED', { ...pair, pred_type: 'PR_FS' }).add('TASKPRED', {

@@ -110,6 +110,15 @@ describe('Microsoft Project XML', () => {
     expect(udfValues[0].value).toBe('S');
   });
 
+  test('skips a custom field value that does not fit its type, with a warning', async () => {
+    const { udfValues, warnings } = await readSchedule(MSPDI.replace('125050', '#ERROR'));
+
+    expect(udfValues).toHaveLength(2);
+    expect(warnings).toContainEqual(
+      expect.stringMatching(/do not fit their type: 1 \(Allowance\)/),
+    );
+  });
+
   test('reads outline codes', async () => {
     const { codeTypes, activityCodes } = await readSchedule(MSPDI);
 

@@ -1,5 +1,6 @@
 import type { UdfType } from '../../../../domain/records';
 import type { Schedule } from '../schedule';
+import { ScheduleError } from '../schedule-error';
 import { readUdfValue } from './field-rules';
 import { resolveCodes } from './linked-items';
 import { readHours } from './mspdi-duration';
@@ -63,6 +64,26 @@ function readValue(element: XmlElement, kind: FieldKind): string {
   return kind === 'Cost' && value !== '' ? String(Number(value) / CENTS_PER_CURRENCY_UNIT) : value;
 }
 
+/** A formula field can hold text such as `#ERROR` or `NA`, which is no reason to refuse the file. */
+function readValueOrWarn(
+  element: XmlElement,
+  definition: XmlElement | undefined,
+  warnings: WarningLog,
+): string {
+  try {
+    return readValue(element, definition ? getFieldKind(definition) : 'Text');
+  } catch (error) {
+    if (!(error instanceof ScheduleError)) {
+      throw error;
+    }
+    warnings.add(
+      'Skipped custom field values that do not fit their type',
+      getFieldName(definition),
+    );
+    return '';
+  }
+}
+
 export function readCustomFields(
   elements: CustomFieldElements,
   warnings: WarningLog,
@@ -113,7 +134,7 @@ export function readCustomFields(
       // A field with a lookup table refers to its value by GUID.
       const valueGuid = element.getGuid('ValueGUID');
       const valueElement = (valueGuid && lookupValuesByGuid.get(valueGuid)) || element;
-      const value = readValue(valueElement, definition ? getFieldKind(definition) : 'Text');
+      const value = readValueOrWarn(valueElement, definition, warnings);
       return { activityKey, udfKey, value };
     }),
   };

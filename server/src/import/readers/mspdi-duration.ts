@@ -1,7 +1,7 @@
 import type { SourceRecord } from './source-record';
 
 const DURATION_PATTERN =
-  /^(-?)PT(?:(\d{1,12}(?:\.\d+)?)H)?(?:(\d{1,12}(?:\.\d+)?)M)?(?:(\d{1,12}(?:\.\d+)?)S)?$/;
+  /^(-?)P(?:0Y)?(?:0M)?(?:0D)?T(?:(\d{1,12}(?:\.\d+)?)H)?(?:(\d{1,12}(?:\.\d+)?)M)?(?:(\d{1,12}(?:\.\d+)?)S)?$/;
 
 /** Lag and slack are in tenths of a minute. */
 export const TENTHS_OF_MINUTE_PER_HOUR = 600;

@@ -63,7 +63,7 @@ export abstract class SourceRecord {
   }
 
   getFlag(field: string): boolean {
-    return ['y', '1', 'true'].includes(this.getToken(field).toLowerCase());
+    return ['y', 'yes', '1', 'true'].includes(this.getToken(field).toLowerCase());
   }
 
   getNumber(field: string): number | null {

@@ -7,6 +7,16 @@ const LINE_BREAK_PATTERN = /\r?\n|\r(?=%[TFRE])/;
 const MAX_LINE_LENGTH = 32_000_000;
 
 const HEADER_CURRENCY_INDEX = 8;
+const FREE_TEXT_COLUMNS = [
+  'task_memo',
+  'wbs_memo',
+  'proc_descr',
+  'rsrc_notes',
+  'clndr_data',
+  'doc_content',
+];
+/** The three bytes of a UTF-8 byte order mark, which P6 puts before a note even in a code page. */
+const NOTE_PREFIX = /^\xEF\xBB\xBF/;
 
 interface XerTable {
   name: string;
@@ -25,10 +35,6 @@ export class XerRow extends SourceRecord {
     super(lineNumber);
   }
 
-  hasColumn(column: string): boolean {
-    return this.columnIndexes.has(column);
-  }
-
   protected getRawValue(column: string): string {
     const index = this.columnIndexes.get(column);
     return index === undefined ? '' : (this.values[index] ?? '');
@@ -36,7 +42,9 @@ export class XerRow extends SourceRecord {
 
   /** P6 doubles each quote, and writes a line break as two DEL characters. */
   protected override unescapeText(text: string): string {
-    return text.replace(/""|\x7F\x7F/g, (escape) => (escape === '""' ? '"' : '\n'));
+    return text
+      .replace(NOTE_PREFIX, '')
+      .replace(/""|\x7F\x7F/g, (escape) => (escape === '""' ? '"' : '\n'));
   }
 
   /** `12.5` is not grouped even where `.` is the currency's group symbol, so it stays 12.5. */
@@ -62,18 +70,38 @@ export class XerTables {
   }
 
   *readRows(tableName: string): Generator<XerRow> {
-    for (const { columnIndexes, rows } of this.tables.filter(({ name }) => name === tableName)) {
-      for (const { lineNumber, line } of rows) {
-        const values = line.split('\t');
-        if (values.slice(columnIndexes.size).some((value) => value.trim() !== '')) {
-          throw new ScheduleError(
-            `Line ${lineNumber}: the ${tableName} row has more values than the table has columns.`,
-          );
-        }
-        yield new XerRow(lineNumber, values, columnIndexes, this.digitGroupSymbol);
+    for (const table of this.tables.filter(({ name }) => name === tableName)) {
+      for (const { lineNumber, line } of table.rows) {
+        const values = splitValues(table, line, lineNumber);
+        yield new XerRow(lineNumber, values, table.columnIndexes, this.digitGroupSymbol);
       }
     }
   }
+}
+
+/** A tab inside a note gives its row surplus values, which are joined to that note again. */
+function splitValues(
+  { name, columnIndexes }: XerTable,
+  line: string,
+  lineNumber: number,
+): string[] {
+  const values = line.trimEnd().split('\t');
+  const surplusCount = values.length - columnIndexes.size;
+  if (surplusCount <= 0) {
+    return values;
+  }
+  const index = FREE_TEXT_COLUMNS.map((column) => columnIndexes.get(column)).find(Boolean);
+  if (index === undefined) {
+    throw new ScheduleError(
+      `Line ${lineNumber}: the ${name} row has more values than the table has columns.`,
+    );
+  }
+  const textEnd = index + surplusCount + 1;
+  return [
+    ...values.slice(0, index),
+    values.slice(index, textEnd).join('\t'),
+    ...values.slice(textEnd),
+  ];
 }
 
 async function* splitLines(chunks: AsyncIterable<string>): AsyncGenerator<string[]> {

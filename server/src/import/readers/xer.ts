@@ -67,14 +67,20 @@ function readProjects(tables: XerTables, warnings: WarningLog): ScheduleProject[
   const calendars = indexRecords(tables.readRows('CALENDAR'), 'clndr_id');
   const defaultCalendar = [...calendars.values()].find((row) => row.getFlag('default_flag'));
 
+  const rows = [...tables.readRows('PROJECT')];
+  const projectKeys = new Set(rows.map((row) => row.getText('proj_id')));
+  // Other writers than P6 omit export_flag, or leave it empty in every row.
+  const hasExportFlags = rows.some((row) => row.getText('export_flag') !== '');
+
   const projects: ScheduleProject[] = [];
-  for (const row of tables.readRows('PROJECT')) {
+  for (const row of rows) {
     const key = row.getRequiredText('proj_id');
     const root = rootsByProject.get(key);
     const code = row.getText('proj_short_name') || root?.getText('wbs_short_name') || key;
-    if (row.hasColumn('export_flag') && !row.getFlag('export_flag')) {
+    const originalKey = row.getText('orig_proj_id');
+    if (hasExportFlags && !row.getFlag('export_flag')) {
       warnings.add(rules.SKIPPED_EXTERNAL_PROJECT, code);
-    } else if (!['', key].includes(row.getText('orig_proj_id'))) {
+    } else if (originalKey !== key && projectKeys.has(originalKey)) {
       warnings.add(rules.SKIPPED_BASELINE, code);
     } else {
       projects.push({
