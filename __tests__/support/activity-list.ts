@@ -4,7 +4,7 @@ import { pressButton, user } from './app';
 
 const ROW_NAME_PATTERN = /, (Not started|In progress|Completed), /;
 
-export function listRowNames() {
+function listRowNames() {
   return screen
     .queryAllByRole('button', { name: ROW_NAME_PATTERN })
     .map((row) => row.props.accessibilityLabel.split(', ')[0]);
