@@ -1,13 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FieldError, IconButton, Row, Screen, Stack, Text } from '@/components/ui';
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { ToastHost } from '@/components/ui/Toast';
 import { SPACING } from '@/constants/theme';
 import { useShareFile } from '@/hooks/use-local-file';
-import { useReduceMotion } from '@/hooks/use-reduce-motion';
 import { ColorSchemeContext } from '@/hooks/use-theme';
 import { text } from '@/locales';
 import type { MediaItem } from '@/store/queries/files';
@@ -81,13 +80,7 @@ export function MediaViewer({ onClose, ...pagerProps }: MediaViewerProps): React
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReduceMotion() ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalLayer onRequestClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is its own root view, outside the app's gesture root. */}
       <GestureHandlerRootView>
@@ -99,6 +92,6 @@ export function MediaViewer({ onClose, ...pagerProps }: MediaViewerProps): React
           {isDeleting && <DeleteFileSheet file={item} onClose={() => setIsDeleting(false)} />}
         </ColorSchemeContext>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -1,13 +1,13 @@
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
-import { useReduceMotion } from '@/hooks/use-reduce-motion';
 import { SurfaceKindContext, useTheme } from '@/hooks/use-theme';
 import { text } from '@/locales';
 
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { NoticeContext } from './notice-context';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export interface SheetFrameProps {
   /** Pass false, with `isFullHeight`, when the content is a virtualized list. */
   isScrollable?: boolean;
   isFullHeight?: boolean;
-  /** Sheets that open above this one; iOS presents a modal only from the topmost one. */
+  /** Sheets that open above this one. */
   nestedSheets?: ReactNode;
 }
 
@@ -80,16 +80,11 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReduceMotion() ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={props.onClose}
-    >
+    <ModalLayer onRequestClose={props.onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        collapsable={false}
+        onAccessibilityEscape={props.onClose}
         style={[styles.overlay, { backgroundColor: colors.scrim, paddingTop }]}
       >
         <Pressable
@@ -104,7 +99,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
         <ToastHost edge="top" />
       </KeyboardAvoidingView>
       {props.nestedSheets}
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Modal, Platform } from 'react-native';
 
 import { pressButton, user } from '@/__tests__/support/app';
 import { Button, Dropdown, NoticeContext, Sheet, Text, ToastProvider } from '@/components/ui';
@@ -47,6 +48,23 @@ describe('Sheet', () => {
       await pressButton(answer);
 
       expect(onClose).toHaveBeenCalledTimes(closeCount);
+    },
+  );
+
+  test.each([
+    ['ios', 1],
+    ['android', 2],
+  ])(
+    'on %s, a sheet above another uses %i native modals in total',
+    async (platform, modalCount) => {
+      const platformProperty = jest.replaceProperty(Platform, 'OS', platform);
+      render(<Sheet isVisible isDirty title="Note" onClose={jest.fn()} />);
+
+      await pressButton('Close');
+
+      expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+      expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(modalCount);
+      platformProperty.restore();
     },
   );
 
