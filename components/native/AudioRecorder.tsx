@@ -12,7 +12,7 @@ import type { PickedMedia } from '@/services/media-services';
 
 const STATUS_INTERVAL_MILLISECONDS = 250;
 
-/** While `allowsRecording` is true, iOS plays sound through the earpiece. */
+/** On iOS, `allowsRecording` selects the audio session's category for the whole app. */
 function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
   return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 }

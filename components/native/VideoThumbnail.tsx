@@ -12,7 +12,7 @@ async function readFirstFrame(uri: string): Promise<Frame | undefined> {
   const player = createVideoPlayer(null);
   try {
     await player.replaceAsync(uri);
-    return (await player.generateThumbnailsAsync(0, { maxWidth: MAX_FRAME_WIDTH }))[0];
+    return (await player.generateThumbnailsAsync([0], { maxWidth: MAX_FRAME_WIDTH }))[0];
   } finally {
     player.release();
   }

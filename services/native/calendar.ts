@@ -1,5 +1,13 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import * as Calendar from 'expo-calendar';
+// On iOS an event's id is its calendarItemIdentifier. These functions look it up as that, whereas
+// `ExpoCalendarEvent.get` looks it up as an eventIdentifier.
+import {
+  deleteEventAsync,
+  getEventAsync,
+  updateEventAsync,
+  type Event,
+} from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import type { CalendarEvent, CalendarKind, CalendarService } from '@/services/media-services';
@@ -7,6 +15,9 @@ import type { CalendarEvent, CalendarKind, CalendarService } from '@/services/me
 const LOCAL_CALENDAR_TITLE = 'Workface';
 const LOCAL_CALENDAR_COLOR = '#5B3FE0';
 const EVENT_DURATION_MINUTES = 15;
+
+/** The codes of iOS and of Android. */
+const EVENT_NOT_FOUND_CODES = ['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND'];
 
 function isLocalSource(source: Calendar.Source | undefined): boolean {
   return source?.isLocalAccount === true || source?.type === Calendar.SourceType.LOCAL;
@@ -55,17 +66,15 @@ async function selectCalendar(kind: CalendarKind): Promise<Calendar.ExpoCalendar
   return localCalendar ?? createLocalCalendar();
 }
 
-/** iOS rejects with a code. Android returns null, on which the library's wrapper throws a TypeError. */
 function isEventNotFoundError(error: unknown): boolean {
   return (
-    error instanceof TypeError ||
-    (error instanceof Error && 'code' in error && error.code === 'ERR_EVENT_NOT_FOUND')
+    error instanceof Error && 'code' in error && EVENT_NOT_FOUND_CODES.includes(String(error.code))
   );
 }
 
-async function findEvent(eventId: string): Promise<Calendar.ExpoCalendarEvent | null> {
+async function findEvent(eventId: string): Promise<Event | null> {
   try {
-    return await Calendar.ExpoCalendarEvent.get(eventId);
+    return await getEventAsync(eventId);
   } catch (error) {
     if (isEventNotFoundError(error)) {
       return null;
@@ -74,7 +83,7 @@ async function findEvent(eventId: string): Promise<Calendar.ExpoCalendarEvent | 
   }
 }
 
-function convertEvent(event: CalendarEvent): Partial<Calendar.ModifiableEventProperties> {
+function convertEvent(event: CalendarEvent): Partial<Event> {
   return {
     title: event.title,
     notes: event.notes,
@@ -97,12 +106,13 @@ export function createNativeCalendar(): CalendarService {
     },
 
     async updateEvent(eventId, event) {
-      const storedEvent = await Calendar.ExpoCalendarEvent.get(eventId);
-      await storedEvent.update(convertEvent(event));
+      await updateEventAsync(eventId, convertEvent(event));
     },
 
     async deleteEvent(eventId) {
-      await (await findEvent(eventId))?.delete();
+      if (await findEvent(eventId)) {
+        await deleteEventAsync(eventId);
+      }
     },
   };
 }

@@ -49,7 +49,10 @@ async function applyEvent(
     return NO_EVENT;
   }
   const calendarKind = session.account.kind === 'demo' ? 'local' : 'default';
-  return { calendarEventId: await calendar.createEvent(event, calendarKind), eventStartsAt };
+  const createdEventId = await calendar.createEvent(event, calendarKind);
+  // Saving the id starts the next reconciliation, which would replace a hidden event without end.
+  const isReadable = (await calendar.getEvent(createdEventId)) !== null;
+  return isReadable ? { calendarEventId: createdEventId, eventStartsAt } : NO_EVENT;
 }
 
 /** Writes only a difference, because every write triggers another reconciliation. */

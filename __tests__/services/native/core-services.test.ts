@@ -13,6 +13,7 @@ import { nativeSqlite } from '@/services/native/sqlite';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 jest.mock('expo-secure-store', () => ({
@@ -80,6 +81,15 @@ test.each([
   jest.mocked(NetInfo.addEventListener).mock.calls[0][0]({ isConnected, type } as never);
 
   expect(listener).toHaveBeenCalledWith(expectedState);
+});
+
+test('the network state is read again on foregrounding', () => {
+  createNativeNetwork();
+  const [[, changeState]] = jest.mocked(AppState.addEventListener).mock.calls;
+
+  changeState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('only the active app state counts as foregrounding', () => {

@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { createNativeMediaPicker } from '@/services/native/media-picker';
 
@@ -10,6 +11,23 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const picker = createNativeMediaPicker();
+
+beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+afterEach(() => jest.useRealTimers());
+
+it('holds the result on iOS until the picker has closed', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.useFakeTimers();
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  const onResult = jest.fn();
+
+  void picker.pickFromGallery().then(onResult);
+
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onResult).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+  expect(onResult).toHaveBeenCalledWith([]);
+});
 
 it('limits a recording to 180 seconds', async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });

@@ -218,3 +218,12 @@ it('shows a reminder that the calendar refuses as not scheduled', async () => {
 
   expect(await listStatuses()).toEqual(['not_scheduled']);
 });
+
+it('leaves a reminder unscheduled when the calendar hides the created event', async () => {
+  stopTriggers();
+  device.services.calendar.getEvent = async () => null;
+
+  await addScheduledReminder(HOUR);
+
+  expect(await listStatuses()).toEqual(['not_scheduled']);
+});
