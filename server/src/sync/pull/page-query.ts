@@ -26,9 +26,12 @@ function buildKeySelectSql(scope: ReadScope, entity: Entity): string {
   const selectSql = `
     select '${entity}'::text as entity, sequence from ${getTableName(TABLE_BY_ENTITY[entity])}
     where sequence > (select $3::bigint) and ${getReadConditionSql(scope, entity)}`;
-  // A planner's tables are merged lazily in index order. For a member that order would scan rows
-  // that they cannot read, so `offset 0` keeps the outer `order by` out of the table's plan.
-  return scope === 'planner' ? `(${selectSql} order by sequence)` : `(${selectSql} offset 0)`;
+  // A planner's tables are merged lazily in index order; a limit of unknown size makes PostgreSQL
+  // choose that even without statistics. For a member that order would scan rows that they cannot
+  // read, so `offset 0` keeps the outer `order by` out of the table's plan.
+  return scope === 'planner'
+    ? `(${selectSql} order by sequence limit (select ${MAX_PULL_RECORD_COUNT}))`
+    : `(${selectSql} offset 0)`;
 }
 
 /** Null, and so omitted from the reply, when the page has no record of the entity. */

@@ -17,7 +17,7 @@ import {
 export interface ConflictState {
   /** The outcome of an earlier change to the same record in this push, if it was a conflict. */
   earlierConflict: Outcome | undefined;
-  /** Undefined unless the change's base is stale; see `findStaleChanges`. */
+  /** Undefined unless the change's base is stale; see `VersionCheck`. */
   staleBaseEditor: ChangedBy | null | undefined;
 }
 

@@ -1,13 +1,13 @@
 import type { Entity, RecordByEntity } from '../../../../domain/entities';
 import type { User } from '../../../../domain/records';
 import { recalculateActualUnits } from '../write/actual-units';
-import type { RecordWriter } from '../write/record-writer';
+import type { Author, RecordWriter } from '../write/record-writer';
 import { applyChange } from './apply-change';
-import { getTargetKey, type Change, type ChangeTarget, type PushRequest } from './parse-request';
+import { getTargetKey, type ChangeTarget, type PushRequest } from './parse-request';
 import { preloadFromPatches, preloadParentActivities } from './preload';
 import { RecordCache } from './record-cache';
 import { createRejectedOutcome, StoredResults, type Outcome } from './stored-results';
-import { findStaleChanges } from './version-check';
+import { VersionCheck, type AuthoredChange } from './version-check';
 
 export interface Push extends PushRequest {
   user: User;
@@ -29,14 +29,27 @@ export interface AppliedPush {
   outcomes: ChangeOutcome[];
 }
 
-function listValidChanges(push: Push): Change[] {
-  return push.changes.flatMap((parsed) => ('change' in parsed ? [parsed.change] : []));
+/** What the pushes of one transaction share. */
+interface PushGroup {
+  writer: RecordWriter;
+  records: RecordCache;
+  storedResults: StoredResults;
+  versionCheck: VersionCheck;
+}
+
+function getAuthor(push: Push): Author {
+  return { userId: push.user.id, deviceId: push.deviceId };
+}
+
+function listValidChanges(push: Push): AuthoredChange[] {
+  const author = getAuthor(push);
+  return push.changes.flatMap((parsed) =>
+    'change' in parsed ? [{ author, change: parsed.change }] : [],
+  );
 }
 
 async function applyPush(
-  writer: RecordWriter,
-  records: RecordCache,
-  storedResults: StoredResults,
+  { writer, records, storedResults, versionCheck }: PushGroup,
   push: Push,
 ): Promise<AppliedPush> {
   const getUser = (): User => records.findLoaded('user', push.user.id) ?? push.user;
@@ -44,8 +57,9 @@ async function applyPush(
   if (!userBefore.isLicenseActive) {
     return { userBefore, userAfter: userBefore, outcomes: [] };
   }
-  writer.author = { userId: push.user.id, deviceId: push.deviceId };
-  const staleChanges = await findStaleChanges(writer, records, listValidChanges(push));
+  writer.author = getAuthor(push);
+  // This queries again only if an earlier push of the group changed one of these records.
+  await versionCheck.checkChanges(listValidChanges(push));
   const staleUnitsActivityIds = new Set<string>();
   const conflictsByTarget = new Map<string, Outcome>();
 
@@ -62,7 +76,7 @@ async function applyPush(
           ? createRejectedOutcome(parsed.violation)
           : await applyChange(context, parsed.change, {
               earlierConflict: conflictsByTarget.get(getTargetKey(target)),
-              staleBaseEditor: staleChanges.get(id),
+              staleBaseEditor: versionCheck.findStaleBaseEditor(parsed.change),
             });
       storedResults.add(key, outcome);
     }
@@ -91,17 +105,22 @@ export async function applyPushes(
 ): Promise<AppliedPush[]> {
   const records = new RecordCache(writer);
   const storedResults = new StoredResults(writer.database);
-  const changes = pushes.flatMap(listValidChanges);
+  const versionCheck = new VersionCheck(writer, records);
+  const authoredChanges = pushes.flatMap(listValidChanges);
+  const changes = authoredChanges.map(({ change }) => change);
   const resultKeys = pushes.flatMap((push) =>
     push.changes.map(({ id }) => ({ userId: push.user.id, changeId: id })),
   );
   const users = pushes.map(({ user }) => user);
   await Promise.all([storedResults.load(resultKeys), preloadFromPatches(records, users, changes)]);
-  await preloadParentActivities(records, changes);
+  await Promise.all([
+    preloadParentActivities(records, changes),
+    versionCheck.checkChanges(authoredChanges),
+  ]);
 
   const appliedPushes: AppliedPush[] = [];
   for (const push of pushes) {
-    appliedPushes.push(await applyPush(writer, records, storedResults, push));
+    appliedPushes.push(await applyPush({ writer, records, storedResults, versionCheck }, push));
   }
   await storedResults.save();
   return appliedPushes;
