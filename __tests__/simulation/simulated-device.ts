@@ -62,6 +62,7 @@ export class SimulatedDevice {
     }
     for (const change of await this.listQueue()) {
       if (!this.savedChanges.has(change.id)) {
+        this.markRetriedSubmits(change);
         const seenVersion = seenVersions.get(change.entityId) ?? 0;
         const outcome = { statuses: [], isResolvedByUser: false };
         this.savedChanges.set(change.id, { ...change, seenVersion, ...outcome });
@@ -102,6 +103,17 @@ export class SimulatedDevice {
   async restart(client?: ApiClient) {
     this.form = null;
     await this.device.restart(client && getAccount(client));
+  }
+
+  /** Submitting again is the user's retry of a rejected submit. */
+  private markRetriedSubmits({ entityId, patch }: PendingChange) {
+    const retriedSubmits = [...this.savedChanges.values()].filter(
+      (change) =>
+        change.entityId === entityId &&
+        change.patch.state === 'submitted' &&
+        change.statuses.includes('rejected'),
+    );
+    this.markResolved(patch.state === 'submitted' ? retriedSubmits : []);
   }
 
   private async sendRequest(request: Request) {
