@@ -1,31 +1,61 @@
+import { createWriteStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { stringify, type Options } from 'csv-stringify/sync';
+import { pipeline } from 'node:stream/promises';
+import pg from 'pg';
+import { to as copyTo } from 'pg-copy-streams';
 
 import type { DateRange } from '../../../../domain/exports';
 import type { Database } from '../../db/database';
-import { PAYROLL_COLUMNS, readPayrollBatches } from './payroll-rows';
+import { buildPayrollSql, PAYROLL_COLUMNS, type PayrollColumn } from './payroll-rows';
 
-const CSV_OPTIONS: Options = {
-  columns: PAYROLL_COLUMNS.map(({ key, header }) => ({ key, header })),
-  record_delimiter: 'windows',
-  // An apostrophe before =, +, - and @ keeps a spreadsheet from running the text as a formula.
-  escape_formulas: true,
-  // Line breaks of any kind, and the separators that spreadsheets use in other locales.
-  quoted_match: /[\r\n;\t]/,
-};
+/** Without it, Excel reads UTF-8 in the system's code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
 
-async function* generateCsv(database: Database, range: DateRange): AsyncGenerator<string> {
-  // Without a byte order mark, Excel reads UTF-8 in the system's code page.
-  yield stringify([], { ...CSV_OPTIONS, header: true, bom: true });
-  for await (const rows of readPayrollBatches(database, range)) {
-    yield stringify(rows, CSV_OPTIONS);
-  }
+/** Spreadsheets run a cell that starts with one of these; the last four are full-width forms. */
+const FORMULA_PREFIXES = ['=', '+', '-', '@', '\t', '\r', '＝', '＋', '－', '＠'];
+
+/** Puts an apostrophe before text that would run as a formula. */
+function buildCellSql({ key, type }: PayrollColumn): string {
+  const value = pg.escapeIdentifier(key);
+  const prefixList = FORMULA_PREFIXES.map(pg.escapeLiteral).join();
+  return type === 'text'
+    ? `case when left(${value}, 1) in (${prefixList}) then '''' || ${value} else ${value} end`
+    : value;
 }
 
-export function writePayrollCsv(
+/** Text is always quoted, so that a spreadsheet that splits on semicolons keeps it in one cell. */
+function buildCopySql(range: DateRange): string {
+  const cells = PAYROLL_COLUMNS.map(
+    (column) => `${buildCellSql(column)} as ${pg.escapeIdentifier(column.header)}`,
+  );
+  const textHeaders = PAYROLL_COLUMNS.filter(({ type }) => type === 'text').map(({ header }) =>
+    pg.escapeIdentifier(header),
+  );
+  return `copy (select ${cells.join()} from (${buildPayrollSql(range)}) payroll)
+    to stdout (format csv, header, force_quote (${textHeaders.join()}))`;
+}
+
+/** PostgreSQL formats the CSV and this process only passes the bytes on, so memory stays flat. */
+export async function writePayrollCsv(
   database: Database,
   range: DateRange,
   outputPath: string,
 ): Promise<void> {
-  return writeFile(outputPath, generateCsv(database, range));
+  await writeFile(outputPath, BYTE_ORDER_MARK);
+  // The pool's connections are in pipeline mode, which does not support COPY.
+  const client = new pg.Client({ ...database.$client.options, pipeline: false });
+  const connectionFailure = new AbortController();
+  client.on('error', (error) => connectionFailure.abort(error));
+  await client.connect();
+  try {
+    await pipeline(
+      client.query(copyTo(buildCopySql(range))),
+      createWriteStream(outputPath, { flags: 'a' }),
+      {
+        signal: connectionFailure.signal,
+      },
+    );
+  } finally {
+    await client.end();
+  }
 }

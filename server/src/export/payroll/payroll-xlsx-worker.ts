@@ -4,16 +4,21 @@ import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import { z } from 'zod';
 
 import { createDatabase } from '../../db/database';
-import { PAYROLL_COLUMNS, readPayrollBatches, type PayrollRow } from './payroll-rows';
+import {
+  buildPayrollSql,
+  PAYROLL_COLUMNS,
+  type PayrollColumn,
+  type PayrollRow,
+} from './payroll-rows';
 
 /** The writer stores a Date's UTC fields, and a string as text, never as a formula. */
-function createCell(row: PayrollRow, key: keyof PayrollRow): Cell {
-  switch (key) {
-    case 'day':
-      return { value: new Date(`${row.day}T00:00:00Z`), format: 'yyyy-mm-dd' };
-    case 'approvedAt':
+function createCell(row: PayrollRow, { key, type }: PayrollColumn): Cell {
+  switch (type) {
+    case 'date':
+      return { value: new Date(`${row[key]}T00:00:00Z`), format: 'yyyy-mm-dd' };
+    case 'dateTime':
       return {
-        value: new Date(`${row.approvedAt.replace(' ', 'T')}Z`),
+        value: new Date(`${row[key]}Z`.replace(' ', 'T')),
         format: 'yyyy-mm-dd hh:mm:ss',
       };
     default:
@@ -29,14 +34,13 @@ const database = createDatabase(
   pino({ enabled: false }),
 );
 
-const sheetRows: Cell[][] = [
-  PAYROLL_COLUMNS.map(({ header }) => ({ value: header, fontWeight: 'bold' })),
-];
-for await (const rows of readPayrollBatches(database, { from, to })) {
-  sheetRows.push(...rows.map((row) => PAYROLL_COLUMNS.map(({ key }) => createCell(row, key))));
-}
+const { rows } = await database.$client.query<PayrollRow>(buildPayrollSql({ from, to }));
 await database.$client.end();
 
+const sheetRows: Cell[][] = [
+  PAYROLL_COLUMNS.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' })),
+  ...rows.map((row) => PAYROLL_COLUMNS.map((column) => createCell(row, column))),
+];
 await writeExcelFile(sheetRows, {
   sheet: 'Payroll',
   columns: PAYROLL_COLUMNS.map(({ width }) => ({ width })),
