@@ -50,10 +50,16 @@ export async function submitTimesheet(context: StoreContext, input: SubmitInput)
     dueDate,
     submittedAt: context.now,
   };
-  // Submitting again is the retry of a refused submit.
+  // Submitting again is the retry of a refused submit. A refused review is not a whole record.
   await context.database
     .delete(pendingChanges)
-    .where(and(eq(pendingChanges.entityId, id), eq(pendingChanges.state, 'rejected')));
+    .where(
+      and(
+        eq(pendingChanges.entityId, id),
+        eq(pendingChanges.state, 'rejected'),
+        eq(pendingChanges.isWholeRecord, true),
+      ),
+    );
   await saveEdits(context, [{ entity: 'timesheet', id, patch, isWholeRecord: true }]);
 }
 
