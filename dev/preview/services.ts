@@ -3,12 +3,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { popupAuthSession } from './auth-session';
 import { createBrowserMediaServices } from '@/dev/fakes/browser-media-services';
 import type { Services } from '@/services';
-import type { KeyValueStore, LinkOpener, NetworkService } from '@/services/core-services';
+import type {
+  KeyValueStore,
+  LinkOpener,
+  NetworkService,
+  SqliteService,
+} from '@/services/core-services';
 import { nativeAppState } from '@/services/native/app-state';
 import { nativeCrypto } from '@/services/native/crypto';
 import { nativeSqlite } from '@/services/native/sqlite';
 
 const SECURE_KEY_PREFIX = 'secure-store/';
+
+/** A browser's file system is slow for each page, so SQLite caches up to 200 MB of them. */
+const browserSqlite: SqliteService = {
+  ...nativeSqlite,
+  async openDatabase(fileName) {
+    const connection = await nativeSqlite.openDatabase(fileName);
+    await connection.executeScript('PRAGMA cache_size = -200000; PRAGMA temp_store = MEMORY');
+    return connection;
+  },
+};
 
 /** Not secure: a browser has no keychain. */
 const browserSecureStore: KeyValueStore = {
@@ -45,7 +60,7 @@ const browserLinkOpener: LinkOpener = {
 
 export function createPreviewServices(): Services {
   return {
-    sqlite: nativeSqlite,
+    sqlite: browserSqlite,
     crypto: nativeCrypto,
     appState: nativeAppState,
     preferences: AsyncStorage,

@@ -8,7 +8,7 @@ import type { CalendarDate } from '@/domain/dates';
 import { getStarKey } from '@/domain/natural-keys';
 import type { Activity } from '@/domain/records';
 
-export { createTeam, type Team } from './team';
+export { createTeam } from './team';
 
 export interface Seed extends Team {
   /** The activity with this ID, as it was before the crew reported partial progress. */

@@ -6,7 +6,7 @@ import { addDays, type CalendarDate } from '@/domain/dates';
 import type { Entity, RecordFields } from '@/domain/entities';
 import { getAssignmentKey } from '@/domain/natural-keys';
 import { createInitialProgress } from '@/domain/progress';
-import type { Activity, Assignment, Project, Step, User, WbsNode } from '@/domain/records';
+import type { Activity, Assignment, Project, Step, User } from '@/domain/records';
 import { getNaturalId } from '@/store/natural-ids';
 
 type Overrides<E extends Entity> = Partial<RecordFields<E>>;
@@ -110,18 +110,6 @@ export async function createProject(
   const rootFields = { projectId: project.entityId, parentId: null, code, name, seq: 0 };
   await planner.applyChanges([project, buildCreation('wbsNode', rootFields, wbsRootId)]);
   return planner.getRecord('project', project.entityId);
-}
-
-export function createWbsNode(
-  planner: ApiClient,
-  project: ProjectReference,
-  overrides: Overrides<'wbsNode'> = {},
-): Promise<WbsNode> {
-  const seq = createSerialNumber();
-  const defaults = { parentId: project.wbsRootId, code: `${seq}`, name: 'Wet well', seq };
-  return planner.createRecord(
-    buildCreation('wbsNode', { projectId: project.id, ...defaults, ...overrides }),
-  );
 }
 
 /** Creates an activity and assigns each of `assignees` to it. */

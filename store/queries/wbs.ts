@@ -36,14 +36,15 @@ export function isLiveActivityOf(projectId: string): SQL | undefined {
   return and(eq(activities.projectId, projectId), eq(activities.isDeleted, false));
 }
 
+function isLiveNodeOf(projectId: string): SQL | undefined {
+  return and(eq(wbsNodes.projectId, projectId), eq(wbsNodes.isDeleted, false));
+}
+
 export async function listWbsNodes(
   { database }: StoreContext,
   projectId: string,
 ): Promise<CountedWbsNode[]> {
-  const nodes = await database
-    .select()
-    .from(wbsNodes)
-    .where(and(eq(wbsNodes.projectId, projectId), eq(wbsNodes.isDeleted, false)));
+  const nodes = await database.select().from(wbsNodes).where(isLiveNodeOf(projectId));
   const counts = await database
     .select({ wbsId: activities.wbsId, activityCount: count() })
     .from(activities)
@@ -64,7 +65,11 @@ export async function createSubtreeCondition(
   projectId: string,
   wbsId: string,
 ): Promise<SQL | undefined> {
-  const wbsIds = listSubtreeIds(await listWbsNodes(context, projectId), wbsId);
+  const nodes = await context.database
+    .select({ id: wbsNodes.id, parentId: wbsNodes.parentId, seq: wbsNodes.seq })
+    .from(wbsNodes)
+    .where(isLiveNodeOf(projectId));
+  const wbsIds = listSubtreeIds(nodes, wbsId);
   return and(isLiveActivityOf(projectId), isInList(activities.wbsId, wbsIds));
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, pressButton, renderSignedInApp, setOnline, user } from '@/__tests__/support/app';
 import { setUpTestServer } from '@/__tests__/support/stack';
@@ -74,7 +74,7 @@ it("deactivates a person's license on the server", async () => {
   await pressButton('Resources');
   await pressButton(/Ben Carter/);
 
-  fireEvent(screen.getByRole('switch', { name: 'License active' }), 'valueChange', false);
+  await user.press(screen.getByRole('switch', { name: 'License active' }));
   await pressButton('Save');
 
   await waitFor(async () => expect((await member.sendRequest('/changes')).status).toBe(403));
