@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   chooseOption,
@@ -126,7 +126,7 @@ describe('Details', () => {
     [
       'bool',
       'true',
-      async () => fireEvent(await screen.findByLabelText('Field bool'), 'valueChange', true),
+      async () => user.press(await screen.findByRole('switch', { name: 'Field bool' })),
     ],
   ])('stores a %s field as %s', async (_, value, enterValue) => {
     const member = await renderDetailsTab();
