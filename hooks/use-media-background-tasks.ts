@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from 'react';
 
 import { text } from '@/locales';
-import { getReminderScheduler, startReminderTriggers } from '@/store/reminders/reminder-scheduler';
+import { startReminderTriggers } from '@/store/reminders/reminder-scheduler';
 import { attachInterruptedCapture } from '@/store/uploads/attach-media';
-import { deleteUnusedFiles, getMediaDirectory } from '@/store/uploads/local-files';
+import { deleteUnusedFiles } from '@/store/uploads/local-files';
 import { startUploadQueue } from '@/store/uploads/upload-queue';
 
 import { useServices } from './use-services';
@@ -42,25 +42,4 @@ export function useMediaBackgroundTasks(): void {
     }
     runStartupTasks().catch(onError);
   }, [session, services, showToast, onError]);
-}
-
-/** Await one of these while the session is still open. */
-export interface MediaCleanup {
-  /** Removes the calendar events. Reminders and waiting uploads stay for the next sign-in. */
-  prepareSignOut(): Promise<void>;
-  /** Removes the calendar events and the files. */
-  wipeDemo(): Promise<void>;
-}
-
-export function useMediaCleanup(): MediaCleanup {
-  const session = useSession();
-  const services = useServices();
-  const scheduler = getReminderScheduler(session, services);
-  return {
-    prepareSignOut: () => scheduler.removeEvents(),
-    async wipeDemo() {
-      await scheduler.removeEvents();
-      await services.files.deleteDirectory(getMediaDirectory(session));
-    },
-  };
 }

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useMediaCleanup } from './use-media-background-tasks';
+import { useMediaCleanup } from './use-media-cleanup';
 import { useSessionManager } from './use-session-manager';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {

@@ -16,8 +16,8 @@ import { DocumentRow } from './DocumentRow';
 import { DownloadAllCard } from './DownloadAllCard';
 
 function DocumentList({ items }: { items: DocumentItem[] }): ReactElement {
-  const [deletedId, setDeletedId] = useState<string | null>(null);
-  const deletedItem = items.find((item) => item.id === deletedId);
+  const [idToDelete, setIdToDelete] = useState<string | null>(null);
+  const itemToDelete = items.find((item) => item.id === idToDelete);
   return (
     <>
       <ListCard>
@@ -31,7 +31,7 @@ function DocumentList({ items }: { items: DocumentItem[] }): ReactElement {
                   icon="trash-outline"
                   color="onSurfaceVariant"
                   label={text.documents.deleteDocument(item.title)}
-                  onPress={() => setDeletedId(item.id)}
+                  onPress={() => setIdToDelete(item.id)}
                   style={{ marginRight: -SPACING.md }}
                 />
               )
@@ -39,7 +39,7 @@ function DocumentList({ items }: { items: DocumentItem[] }): ReactElement {
           />
         ))}
       </ListCard>
-      {deletedItem && <DeleteFileSheet file={deletedItem} onClose={() => setDeletedId(null)} />}
+      {itemToDelete && <DeleteFileSheet file={itemToDelete} onClose={() => setIdToDelete(null)} />}
     </>
   );
 }

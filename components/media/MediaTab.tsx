@@ -16,10 +16,10 @@ import { UploadBanner } from './UploadBanner';
 function MediaList({ items }: { items: MediaItem[] }): ReactElement {
   // The photo or video in the viewer, or the audio note in the player.
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [deletedId, setDeletedId] = useState<string | null>(null);
+  const [idToDelete, setIdToDelete] = useState<string | null>(null);
   const visualItems = items.filter((item) => item.kind !== 'audio');
   const viewedItem = visualItems.find((item) => item.id === selectedId);
-  const deletedItem = items.find((item) => item.id === deletedId);
+  const itemToDelete = items.find((item) => item.id === idToDelete);
 
   return (
     <>
@@ -32,7 +32,7 @@ function MediaList({ items }: { items: MediaItem[] }): ReactElement {
             item={item}
             isSelected={item.id === selectedId}
             onSelect={() => setSelectedId(item.id)}
-            onDelete={() => setDeletedId(item.id)}
+            onDelete={() => setIdToDelete(item.id)}
           />
         ))}
       {viewedItem && (
@@ -43,7 +43,7 @@ function MediaList({ items }: { items: MediaItem[] }): ReactElement {
           onClose={() => setSelectedId(null)}
         />
       )}
-      {deletedItem && <DeleteFileSheet file={deletedItem} onClose={() => setDeletedId(null)} />}
+      {itemToDelete && <DeleteFileSheet file={itemToDelete} onClose={() => setIdToDelete(null)} />}
     </>
   );
 }

@@ -23,7 +23,6 @@ export function AlarmPreview({ target, offsetMinutes }: AlarmPreviewProps): Reac
       <Text variant="label" color={hasPassed ? 'error' : 'onSurface'}>
         {hasPassed ? wouldHaveRung(day) : rings(day)}
       </Text>
-
       <Figure
         value={formatTime(alarmTime)}
         label={text.reminders.targetTime[target.targetType](formatReminderTime(target.time))}

@@ -79,8 +79,8 @@ interface ReminderListProps {
 
 export function ReminderList({ items, isTargetShown = true }: ReminderListProps): ReactElement {
   const deletion = useDeleteReminder();
-  const [deletedId, setDeletedId] = useState<string | null>(null);
-  const deletedItem = items.find((item) => item.id === deletedId);
+  const [idToDelete, setIdToDelete] = useState<string | null>(null);
+  const itemToDelete = items.find((item) => item.id === idToDelete);
   return (
     <>
       <ListCard>
@@ -89,21 +89,21 @@ export function ReminderList({ items, isTargetShown = true }: ReminderListProps)
             key={item.id}
             item={item}
             isTargetShown={isTargetShown}
-            onDelete={() => setDeletedId(item.id)}
+            onDelete={() => setIdToDelete(item.id)}
           />
         ))}
       </ListCard>
-      {deletedItem && (
+      {itemToDelete && (
         <ConfirmSheet
           isVisible
           isDestructive
           title={text.reminders.deleteTitle}
-          message={describeReminder(deletedItem)}
+          message={describeReminder(itemToDelete)}
           confirmLabel={text.common.delete}
           isLoading={deletion.isPending}
           error={deletion.error && formatErrorCause(deletion.error)}
-          onConfirm={() => deletion.mutate(deletedItem.id)}
-          onCancel={() => setDeletedId(null)}
+          onConfirm={() => deletion.mutate(itemToDelete.id)}
+          onCancel={() => setIdToDelete(null)}
         />
       )}
     </>

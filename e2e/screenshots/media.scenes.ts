@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, scene } from '../support/scene';
+import { pressButton } from '../support/field-work';
 import { chooseFiles, drawSitePicture, openActivityTab } from '../support/media';
+import { expect, scene } from '../support/scene';
 
 const ACTIVITY_NAME = 'Pour wet well base slab';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function denyPermission(page: Page, name: string) {
   return page.evaluate((value) => localStorage.setItem('deniedPermissions', value), name);
