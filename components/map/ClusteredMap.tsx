@@ -15,7 +15,7 @@ import {
 } from '@/utils/map-viewport';
 
 import { createClusterMarker } from './map-markers';
-import { MapFrame } from './MapFrame';
+import { CONTROLS_CLEARANCE, MapFrame } from './MapFrame';
 import { SelectedPinCard } from './SelectedPinCard';
 
 /** The height at the bottom of the map that a pin's card usually covers. */
@@ -82,6 +82,7 @@ export function ClusteredMap({ positions, resetKey }: ClusteredMapProps): ReactE
       size={size}
       viewport={viewport}
       markers={markers}
+      hasControls={!selection || size.height >= CONTROLS_CLEARANCE + CARD_CLEARANCE}
       onViewportChange={(nextViewport) =>
         setState((current) => ({ ...current, viewport: nextViewport }))
       }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNativeComponents } from '@/components/native-components';
 import { Card, IconButton } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useProfile } from '@/hooks/use-profile';
 import { useTheme } from '@/hooks/use-theme';
 import { text } from '@/locales';
@@ -12,14 +12,23 @@ import { MAX_ZOOM, MIN_ZOOM, zoomViewport } from '@/utils/map-viewport';
 import type { MapSurfaceProps } from './map-surface';
 import { MapPlot } from './MapPlot';
 
+/** From the top of the map to just below its three buttons. */
+export const CONTROLS_CLEARANCE = 3 * MIN_TOUCH_SIZE + 2 * SPACING.sm;
+
 interface MapFrameProps extends MapSurfaceProps {
   onReset: () => void;
+  hasControls?: boolean;
   /** Drawn over the map. */
   children?: ReactNode;
 }
 
 /** A map with its zoom buttons. The demo gets the plot, because tiles need the network. */
-export function MapFrame({ onReset, children, ...surfaceProps }: MapFrameProps): ReactElement {
+export function MapFrame({
+  onReset,
+  hasControls = true,
+  children,
+  ...surfaceProps
+}: MapFrameProps): ReactElement {
   const { colors } = useTheme();
   const { Map: TiledMap } = useNativeComponents();
   const { isDemo } = useProfile();
@@ -29,21 +38,23 @@ export function MapFrame({ onReset, children, ...surfaceProps }: MapFrameProps):
       <View style={styles.surface}>
         {TiledMap && !isDemo ? <TiledMap {...surfaceProps} /> : <MapPlot {...surfaceProps} />}
       </View>
-      <Card style={styles.controls}>
-        <IconButton
-          icon="add"
-          label={text.map.zoomIn}
-          isDisabled={viewport.zoom >= MAX_ZOOM}
-          onPress={() => onViewportChange(zoomViewport(viewport, 1))}
-        />
-        <IconButton
-          icon="remove"
-          label={text.map.zoomOut}
-          isDisabled={viewport.zoom <= MIN_ZOOM}
-          onPress={() => onViewportChange(zoomViewport(viewport, -1))}
-        />
-        <IconButton icon="scan-outline" label={text.map.resetView} onPress={onReset} />
-      </Card>
+      {hasControls && (
+        <Card style={styles.controls}>
+          <IconButton
+            icon="add"
+            label={text.map.zoomIn}
+            isDisabled={viewport.zoom >= MAX_ZOOM}
+            onPress={() => onViewportChange(zoomViewport(viewport, 1))}
+          />
+          <IconButton
+            icon="remove"
+            label={text.map.zoomOut}
+            isDisabled={viewport.zoom <= MIN_ZOOM}
+            onPress={() => onViewportChange(zoomViewport(viewport, -1))}
+          />
+          <IconButton icon="scan-outline" label={text.map.resetView} onPress={onReset} />
+        </Card>
+      )}
       {children}
     </View>
   );
