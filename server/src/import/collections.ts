@@ -4,24 +4,6 @@ export function indexByKey<Item extends { key: string }>(
   return new Map(items.map((item) => [item.key, item]));
 }
 
-/** `Map.groupBy`, which Node 20 lacks. */
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
-
 /** Keeps the last item of each key, at the index of the first. */
 export function removeDuplicates<Item>(
   items: readonly Item[],

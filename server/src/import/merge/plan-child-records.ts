@@ -1,5 +1,7 @@
 import { getMimeType } from 'hono/utils/mime';
+import { groupBy } from '../../../../domain/collections';
 import type { RecordFields } from '../../../../domain/entities';
+import { GENERIC_MIME } from '../../../../domain/media';
 import {
   getActivityCodeKey,
   getAssignmentKey,
@@ -7,7 +9,7 @@ import {
 } from '../../../../domain/natural-keys';
 import { createStepProgress } from '../../../../domain/steps';
 import { getNaturalId } from '../../sync/natural-id';
-import { getRequired, groupBy, removeDuplicates } from '../collections';
+import { getRequired, removeDuplicates } from '../collections';
 import { getDatePart } from '../local-date-time';
 import { matchRecords, type Matching, type MatchRules } from './match-records';
 import * as policies from './merge-policies';
@@ -166,7 +168,7 @@ async function planDocuments(context: ProjectContext, activityIds: ActivityIds):
     activityId: getRequired(activityIds.byKey, activityKey),
     title: title || url || 'Unnamed document',
     url,
-    mime: getMimeType(url.toLowerCase()) ?? 'application/octet-stream',
+    mime: getMimeType(url.toLowerCase()) ?? GENERIC_MIME,
     sizeBytes: null,
   }));
   await mergeChildren(context, activityIds, policies.DOCUMENT_POLICY, items, {

@@ -1,6 +1,6 @@
+import { groupBy } from '../../../../domain/collections';
 import type { Entity } from '../../../../domain/entities';
 import type { Queryable } from '../../db/database';
-import { groupBy } from '../collections';
 import type { Schedule } from '../schedule';
 import type { ImportPlan } from './import-plan';
 import { getIdsByKey, matchRecords } from './match-records';

@@ -1,4 +1,5 @@
-import { getRequired, groupBy, indexByKey } from '../collections';
+import { groupBy } from '../../../../domain/collections';
+import { getRequired, indexByKey } from '../collections';
 import type { Schedule, ScheduleProject } from '../schedule';
 
 /**

@@ -1,7 +1,8 @@
+import { groupBy } from '../../../../domain/collections';
+import { indexByKey, removeDuplicates } from '../collections';
 import type { LocalDateTime, Schedule, ScheduleProject, ScheduleWbsNode } from '../schedule';
 import { ScheduleError } from '../schedule-error';
 import { assertActivityCount, assertTextLength } from '../schedule-limits';
-import { groupBy, indexByKey, removeDuplicates } from '../collections';
 import { convertToPlainText } from './plain-text';
 import type { WarningLog } from './warning-log';
 

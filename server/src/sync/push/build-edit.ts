@@ -3,7 +3,7 @@ import { RuleViolationError, type RuleViolation } from '../../../../domain/rule-
 import { getNaturalId } from '../natural-id';
 import { listChangedFields, omitSyncFields } from '../record-fields';
 import { recordSchemas, type RecordSchemas } from '../record-schemas';
-import { describeSchemaError, type Change } from './parse-request';
+import { describeInvalidChange, describeSchemaError, type Change } from './parse-request';
 import { assertRule } from './rules/checks';
 import type { Edit, EntityRules, PushContext } from './rules/entity-rules';
 
@@ -13,10 +13,6 @@ const RECORD_NOT_FOUND: RuleViolation = {
 };
 
 const schemasByEntity: RecordSchemas = recordSchemas;
-
-function describeInvalidPatch(detail: string): RuleViolation {
-  return { code: 'invalid_change', message: `The change is not valid (${detail})` };
-}
 
 async function buildNewRecord<E extends Entity>(
   context: PushContext,
@@ -70,10 +66,10 @@ function validateNaturalKeyPatch<E extends Entity>(entity: E, edit: Edit<E>, key
   const isWholeRecord = [...Object.keys(omitSyncFields(edit.next)), 'isDeleted'].every(
     (field) => field in edit.patch || serverOwnedFields.includes(field),
   );
-  assertRule(isWholeRecord, describeInvalidPatch('it must hold every field and isDeleted'));
+  assertRule(isWholeRecord, describeInvalidChange('it must hold every field and isDeleted'));
   assertRule(
     edit.current !== null || edit.next.id === getNaturalId(key),
-    describeInvalidPatch('entityId must be the UUIDv5 of the natural key'),
+    describeInvalidChange('entityId must be the UUIDv5 of the natural key'),
   );
 }
 
@@ -86,7 +82,7 @@ export function validatePatchFields<E extends Entity>(
   const { immutableFields = [], requiredTextFields = [], fieldGroup = [] } = rules;
   const { changedFields } = edit;
   for (const field of edit.current ? immutableFields : []) {
-    assertRule(!changedFields.includes(field), describeInvalidPatch(`${field} cannot change`));
+    assertRule(!changedFields.includes(field), describeInvalidChange(`${field} cannot change`));
   }
   for (const field of requiredTextFields) {
     const isBlank = changedFields.includes(field) && String(edit.next[field]).trim() === '';
@@ -95,7 +91,7 @@ export function validatePatchFields<E extends Entity>(
   const groupFieldCount = fieldGroup.filter((field) => field in edit.patch).length;
   assertRule(
     groupFieldCount === 0 || groupFieldCount === fieldGroup.length,
-    describeInvalidPatch(`it must hold all of ${fieldGroup.join(', ')}`),
+    describeInvalidChange(`it must hold all of ${fieldGroup.join(', ')}`),
   );
   if (rules.getNaturalKey) {
     validateNaturalKeyPatch(entity, edit, rules.getNaturalKey(edit.next));

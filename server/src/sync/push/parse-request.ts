@@ -39,6 +39,10 @@ export function getTargetKey(target: ChangeTarget | null): string {
   return target ? `${target.entity}/${target.entityId}` : '';
 }
 
+export function describeInvalidChange(detail: string): RuleViolation {
+  return { code: 'invalid_change', message: `The change is not valid (${detail})` };
+}
+
 /** The message is stored, so a field name from the request is shortened and escaped. */
 export function describeSchemaError(error: z.ZodError): RuleViolation {
   const [issue] = error.issues;
@@ -46,7 +50,7 @@ export function describeSchemaError(error: z.ZodError): RuleViolation {
     issue?.code === 'unrecognized_keys'
       ? `${JSON.stringify(issue.keys[0]?.slice(0, MAX_REPORTED_FIELD_LENGTH))} cannot be set`
       : `${issue?.path.join('.') || 'change'}: ${issue?.message}`;
-  return { code: 'invalid_change', message: `The change is not valid (${detail})` };
+  return describeInvalidChange(detail);
 }
 
 function describeMalformedChange(input: unknown, error: z.ZodError): ParsedChange {

@@ -1,3 +1,4 @@
+import { isWebLink } from '../../../../../domain/media';
 import { getStarKey } from '../../../../../domain/natural-keys';
 import { canDeleteAttachment, canUpdateAssignment } from '../../../../../domain/permissions';
 import { validateActualDates } from '../../../../../domain/progress';
@@ -90,10 +91,6 @@ export const notebookTopicRules: EntityRules<'notebookTopic'> = {
   },
   validateDeletion: allowDeletion,
 };
-
-function isWebLink(url: string): boolean {
-  return /^https?:\/\//i.test(url) && URL.canParse(url);
-}
 
 /** A push creates link documents. The upload route creates those with a stored file. */
 export const documentRules: EntityRules<'document'> = {
