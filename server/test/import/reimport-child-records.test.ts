@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getAssignmentKey } from '../../../domain/natural-keys';
 import { getNaturalId } from '../../src/sync/natural-id';
+import { buildDeletion } from '../sync/support/changes';
+import { createUserDevice } from '../sync/support/site';
 import { useImportFixture } from './import-fixture';
 import { PUMP_STATION } from './schedule-files';
 
@@ -106,13 +108,37 @@ test('a step keeps its progress when the file renames it', async () => {
   expect(await findRecord('step', { name: 'Dig' })).toMatchObject({ percent: 40 });
 });
 
-test('an activity deleted in the app comes back with the children deleted with it', async () => {
-  await editRecord('activity', { code: 'A1010' }, { isDeleted: true });
-  await editRecord('step', { name: 'Set out' }, { isDeleted: true });
+describe('an activity deleted in the app', () => {
+  async function deleteExcavation() {
+    const planner = await createUserDevice(server, 'planner');
+    await planner.apply(buildDeletion('activity', await findActivity('A1010')));
+  }
 
-  await importFile(PUMP_STATION);
+  test('comes back with the children deleted with it', async () => {
+    await deleteExcavation();
 
-  expect(await listRecords('step')).toHaveLength(2);
+    await importFile(PUMP_STATION);
+
+    expect(await listRecords('step')).toHaveLength(2);
+  });
+
+  test('comes back with its children after a file that lacks it', async () => {
+    await deleteExcavation();
+    await importFile(PUMP_STATION.remove('TASK', { task_code: 'A1010' }));
+
+    await importFile(PUMP_STATION);
+
+    expect(await listRecords('step')).toHaveLength(2);
+  });
+
+  test('comes back with the field’s step progress', async () => {
+    const { id } = await editRecord('step', { name: 'Dig to formation' }, { percent: 40 });
+    await deleteExcavation();
+
+    await importFile(PUMP_STATION);
+
+    expect(await findRecord('step', { id })).toMatchObject({ isDeleted: false, percent: 40 });
+  });
 });
 
 test('a code type keeps a value that was added in the app', async () => {
@@ -163,6 +189,30 @@ describe('actual units', () => {
       version: 1,
     });
   });
+
+  test.each([
+    ['first', 48, 0],
+    ['second', 40, 8],
+  ])(
+    'count each hour once when the file has them on the %s of a resource’s two assignments',
+    async (_, firstUnits, secondUnits) => {
+      const file = PUMP_STATION.add('TASKRSRC', { taskrsrc_id: 4, task_id: 102, rsrc_id: 21 });
+      await importFile(file);
+      const { activityId, resourceId } = await findRecord('assignment', { actualUnits: 40 });
+      await approveHours(8);
+
+      await importFile(
+        file
+          .update('TASKRSRC', { taskrsrc_id: 1 }, { act_reg_qty: firstUnits })
+          .update('TASKRSRC', { taskrsrc_id: 4 }, { act_reg_qty: secondUnits }),
+      );
+
+      const units = (await listRecords('assignment'))
+        .filter((item) => item.activityId === activityId && item.resourceId === resourceId)
+        .map(({ actualUnits }) => actualUnits);
+      expect(units.sort()).toEqual([firstUnits, secondUnits].sort());
+    },
+  );
 });
 
 describe('assignment rules', () => {

@@ -99,10 +99,11 @@ function planUpdate<E extends Entity>(
   fileFields: RecordFields<E>,
 ): MergeOutcome {
   const base = baseline?.fields ?? policy.createBase?.(record) ?? {};
+  // A child record that was deleted with its activity merges as if it had stayed.
+  const isActivityUndeleted = scope.changes?.undeletedIds.has(scope.activityId ?? '');
   let takenGroups: SharedGroup<E>[];
-  if (record.isDeleted && policy.isDeletionShared) {
-    const isDeletedInApp =
-      baseline?.isInFile && !scope.changes?.undeletedIds.has(scope.activityId ?? '');
+  if (record.isDeleted && policy.isDeletionShared && !isActivityUndeleted) {
+    const isDeletedInApp = baseline?.isInFile;
     if (isDeletedInApp) {
       const group = policy.sharedGroups.find(
         ({ fields }) => !hasSameFields<E>(fileFields, base, fields),

@@ -129,8 +129,9 @@ export async function planStructure(
     return { id, wbsId, isNewInWbs: outcome === 'added' || stored?.record.wbsId !== wbsId };
   });
 
-  // A hidden activity keeps its child records, so that they come back with it.
-  for (const stored of unmatched) {
+  // A hidden activity keeps its child records, so that they come back with it. One deleted in the
+  // app keeps `isInFile`, which tells a later import to restore the children deleted with it.
+  for (const stored of unmatched.filter(({ record }) => !record.isDeleted)) {
     const { id, code, name, wbsId } = stored.record;
     if (removeRecord({ plan }, ACTIVITY_POLICY, stored) === 'removed') {
       changes.removedIds.add(id);
