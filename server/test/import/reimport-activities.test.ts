@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { StalePreviewError } from '../../src/import/apply-import';
 import { NEW_PROJECT } from '../../src/import/merge/match-projects';
+import { buildAssignment, buildAttachmentFields, buildTimeEntry } from '../sync/support/factories';
+import { createUserDevice } from '../sync/support/site';
 import { HALF_DONE, useImportFixture } from './import-fixture';
 import { PMXML, PUMP_STATION } from './schedule-files';
 
@@ -126,11 +128,19 @@ test('keeps a location that was added in the app', async () => {
 describe('matching', () => {
   test('follows the GUID through a new activity ID, so photos and hours stay attached', async () => {
     const { id } = await findActivity('A1000');
+    const planner = await createUserDevice(fixture.server, 'planner');
+    const [, entry] = await planner.applyAll([
+      buildAssignment(id, planner.user.resourceId),
+      buildTimeEntry(planner.user, id, 8),
+    ]);
+    const photo = await createRecord('attachment', buildAttachmentFields(id, planner.user));
 
     await importFile(PUMP_STATION.updateActivity('A1000', { task_code: 'B1000' }));
 
-    expect(await findActivity('B1000')).toMatchObject({ id, isDeleted: false });
     expect(await listRecords('activity')).toHaveLength(6);
+    expect(await findActivity('B1000')).toMatchObject({ id, isDeleted: false });
+    expect(await planner.pullRecord('attachment', photo.id)).toEqual(photo);
+    expect(await planner.pullRecord('timeEntry', entry.id)).toEqual(entry);
   });
 
   test('follows the GUIDs when two activities swap IDs', async () => {

@@ -3,8 +3,6 @@ import { createServer } from 'node:http';
 
 import { getListeningPort } from '../../src/http/listening-port';
 
-export type GeocoderStub = Awaited<ReturnType<typeof startGeocoderStub>>;
-
 export const STUB_COORDINATES = { lat: 51.5, lon: -0.125 };
 export const FOUND_REPLY = { status: 200, body: '[{"lat":"51.5","lon":"-0.125"}]' };
 export const MISS_REPLY = { status: 200, body: '[]' };

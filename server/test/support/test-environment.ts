@@ -8,8 +8,6 @@ import { createTestDatabase } from './test-database';
 
 export const TEST_PUBLIC_URL = 'http://workface.test';
 
-export type TestEnvironment = Awaited<ReturnType<typeof createTestEnvironment>>;
-
 /** Creates what a server needs around it: a migrated database, an inbox and a media directory. */
 export async function createTestEnvironment() {
   const testDatabase = await createTestDatabase(inject('templateDatabaseName'));

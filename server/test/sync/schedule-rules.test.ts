@@ -24,31 +24,38 @@ describe('the WBS', () => {
     expect(result).toMatchObject(describeRejection('wbs_cycle'));
   });
 
-  test('refuses a second root, and a parent in another project', async () => {
+  test('refuses a second root', async () => {
+    const { planner, project } = await createSite(server);
+
+    const result = await planner.pushOne(buildWbsNode(project.id, null));
+
+    expect(result).toMatchObject(describeRejection('wbs_parent_missing'));
+  });
+
+  test('refuses a parent in another project', async () => {
     const { planner, project } = await createSite(server);
     const [, otherRoot] = await planner.applyAll(buildProject());
 
-    const results = await planner.push([
-      buildWbsNode(project.id, null),
-      buildWbsNode(project.id, otherRoot.id),
-    ]);
+    const result = await planner.pushOne(buildWbsNode(project.id, otherRoot.id));
 
-    expect(results.map(({ errorCode }) => errorCode)).toEqual([
-      'wbs_parent_missing',
-      'wbs_parent_missing',
-    ]);
+    expect(result).toMatchObject(describeRejection('wbs_parent_missing'));
   });
 
-  test('refuses to move or delete the root', async () => {
+  test('refuses to move the root', async () => {
     const { planner, project, rootNode } = await createSite(server);
     const node = await planner.apply(buildWbsNode(project.id, rootNode.id));
 
-    const results = await planner.push([
-      buildUpdate('wbsNode', rootNode, { parentId: node.id }),
-      buildDeletion('wbsNode', rootNode),
-    ]);
+    const result = await planner.pushOne(buildUpdate('wbsNode', rootNode, { parentId: node.id }));
 
-    expect(results.map(({ errorCode }) => errorCode)).toEqual(['wbs_root_fixed', 'wbs_root_fixed']);
+    expect(result).toMatchObject(describeRejection('wbs_root_fixed'));
+  });
+
+  test('refuses to delete the root', async () => {
+    const { planner, rootNode } = await createSite(server);
+
+    const result = await planner.pushOne(buildDeletion('wbsNode', rootNode));
+
+    expect(result).toMatchObject(describeRejection('wbs_root_fixed'));
   });
 
   test('deletes a node only after its activities and children are gone', async () => {

@@ -17,8 +17,6 @@ export const OWNER_AND_PLANNER = ['owner', 'planner'];
 export const OWNER = ['owner'];
 export const PLANNER = ['planner'];
 
-export type SharedActivity = Awaited<ReturnType<typeof createSharedActivity>>;
-
 /** One record of each entity around an activity, and a device for each of `ACTORS`. */
 export async function createSharedActivity(server: TestServer) {
   const { planner, member: owner, ...site } = await createSite(server);
