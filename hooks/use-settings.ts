@@ -5,7 +5,7 @@ import { loadSettings, saveSettings, type Settings } from '@/store/settings';
 
 import { useRequiredContext } from './use-required-context';
 
-export type { Appearance, CompletedScopeDays } from '@/store/settings';
+export type { Appearance } from '@/store/settings';
 
 export const COMPLETED_SCOPE_OPTIONS = [30, 60, 90, 180] as const;
 

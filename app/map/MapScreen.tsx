@@ -37,6 +37,7 @@ export function MapScreen(): ReactElement {
   return (
     <Screen isScrollable={false}>
       <FlashList
+        keyboardShouldPersistTaps="handled"
         data={activities}
         keyExtractor={(activity) => activity.id}
         renderItem={({ item: activity, index }) => (

@@ -14,7 +14,7 @@ import type { AnyRecord, ChangeSubject, FieldValues } from '@/store/database/sch
 import type { StoreContext } from '@/store/store-context';
 import { enqueueChanges, type NewChange } from '@/store/sync/enqueue-changes';
 import { applyChanges } from '@/store/sync/rebuild-rows';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 
 /** The version that the user saw. Any row can be passed as one. */
 export type EditBase = Pick<SyncedRecord, 'version' | 'versionId'>;

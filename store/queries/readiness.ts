@@ -4,7 +4,7 @@ import { getAwaitedEvent, type AwaitedEvent } from '@/domain/readiness';
 import { isInList } from '@/store/database/bulk-statements';
 import { activities, relationships, wbsNodes } from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 
 export interface AwaitedPredecessor {
   id: string;

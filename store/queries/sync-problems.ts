@@ -15,7 +15,7 @@ import {
   type PendingChange,
 } from '@/store/database/schema/sync';
 import type { StoreContext } from '@/store/store-context';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 
 import { isChangePending } from './conditions';
 

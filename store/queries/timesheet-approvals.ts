@@ -26,7 +26,7 @@ import {
   users,
 } from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 
 import { getPeriodSettings, hasHours } from './timesheet-records';
 

@@ -8,7 +8,7 @@ import { getPeriod, isTimesheetEditable } from '@/domain/timesheets';
 import { timeEntries, timesheets } from '@/store/database/schema/records';
 import { pendingChanges, type PendingChange } from '@/store/database/schema/sync';
 import type { StoreContext } from '@/store/store-context';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 
 import { createOpenTimesheet, getPeriodSettings, hasHours } from './timesheet-records';
 

@@ -9,7 +9,7 @@ import {
   type AnyRecord,
   type PendingChange,
 } from '@/store/database/schema/sync';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 
 type AppliedChange = Pick<
   PendingChange,

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { validateCodeTypeValues } from '@/domain/definitions';
 import { useStoredCodeValues } from '@/hooks/use-definitions';
 import { text } from '@/locales';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 
 interface CodeValueListProps {
   codeTypeId: string | undefined;

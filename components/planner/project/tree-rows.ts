@@ -1,5 +1,5 @@
 import type { ActivityOutline, CountedWbsNode } from '@/store/queries/wbs';
-import { groupBy } from '@/utils/collections';
+import { groupBy } from '@/domain/collections';
 import { filterBySearch } from '@/utils/normalize-search-text';
 import { flattenWbsTree } from '@/utils/wbs-tree';
 
