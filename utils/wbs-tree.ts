@@ -1,6 +1,5 @@
+import { groupBy } from '@/domain/collections';
 import type { WbsNode } from '@/domain/records';
-
-import { groupBy } from './collections';
 
 type TreeNode = Pick<WbsNode, 'id' | 'parentId' | 'seq'>;
 
