@@ -9,9 +9,13 @@ export interface ChangeSocket {
 }
 
 /** `onHint` means "pull now": after an event, and after a connection, which may have missed one. */
-export function createChangeSocket(api: ApiClient, onHint: () => void): ChangeSocket {
+export function createChangeSocket(
+  api: ApiClient,
+  deviceId: string,
+  onHint: () => void,
+): ChangeSocket {
   const socket = io(api.serverAddress, {
-    auth: { token: api.token },
+    auth: { token: api.token, deviceId },
     transports: ['websocket'],
     reconnectionDelayMax: 60_000,
     autoConnect: false,

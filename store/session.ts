@@ -25,7 +25,7 @@ export interface Session {
   storageKey: string;
   database: LocalDatabase;
   /** Null in the demo. */
-  server: { api: ApiClient; engine: SyncEngine } | null;
+  server: { api: ApiClient; engine: SyncEngine; deviceId: string } | null;
   runQuery<Result>(query: StoreTask<Result>): Promise<Result>;
   /** Runs `mutation` in a transaction, and resolves after the listeners have handled the change. */
   runMutation<Result>(mutation: StoreTask<Result>, source?: ChangeSource): Promise<Result>;
@@ -75,14 +75,15 @@ export async function openSession(services: CoreServices, account: Account): Pro
     await database.write(seedDemoRecords);
   } else {
     const api = createApiClient(services.network, account.serverAddress, account.token);
+    const deviceId = await getDeviceId(services);
     const engine = createSyncEngine({
       database,
       api,
-      deviceId: await getDeviceId(services),
+      deviceId,
       lastSyncAt: (await database.read(getSyncState)).lastSyncAt,
       onDataChange: () => void notifyListeners('background'),
     });
-    server = { api, engine };
+    server = { api, engine, deviceId };
   }
 
   return {

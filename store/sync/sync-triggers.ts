@@ -15,8 +15,8 @@ export function startSyncTriggers(
   if (!session.server) {
     return () => undefined;
   }
-  const { api, engine } = session.server;
-  const socket = createChangeSocket(api, requestSync);
+  const { api, engine, deviceId } = session.server;
+  const socket = createChangeSocket(api, deviceId, requestSync);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryMilliseconds = FIRST_RETRY_MILLISECONDS;
 

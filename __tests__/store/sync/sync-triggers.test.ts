@@ -6,7 +6,7 @@ import { replyWithPage, setUpScriptedServer } from './scripted-server';
 
 const mockSocket = { sendHint: () => {} };
 jest.mock('@/api/socket', () => ({
-  createChangeSocket(_api: unknown, onHint: () => void) {
+  createChangeSocket(_api: unknown, _deviceId: string, onHint: () => void) {
     mockSocket.sendHint = onHint;
     return { connect() {}, disconnect() {} };
   },

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { useTestServer } from '../support/test-server';
 import { buildDeletion, buildProgressUpdate, buildUpdate } from './support/changes';
+import { createDevice } from './support/device';
 import { buildSubmit } from './support/factories';
 import { createSite, createUserDevice } from './support/site';
 import { connectSocket } from './support/sockets';
@@ -15,6 +16,17 @@ test('an edit sends activity.changed without record data', async () => {
   await planner.apply(buildProgressUpdate(activity, 20));
 
   await expect.poll(() => events).toContainEqual(['activity.changed']);
+});
+
+test('the device that pushed gets no event for its own push', async () => {
+  const { member, activity } = await createSite(server);
+  const { events } = await connectSocket(server.url, member.token, member.deviceId);
+
+  await member.apply(buildProgressUpdate(activity, 20));
+  await createDevice(server.url, member).apply(buildSubmit(member.user, []));
+
+  await expect.poll(() => events).toContainEqual(['timesheet.changed']);
+  expect(events).toHaveLength(1);
 });
 
 test('a submit sends timesheet.changed to the planner', async () => {

@@ -7,12 +7,19 @@ import type { Logger } from '../../logger';
 
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
 
+export interface UserDevice {
+  userId: string;
+  deviceId: string;
+}
+
 /** Who can read what a committed transaction wrote. */
 export interface CommitNotice {
   isReadByEveryone: boolean;
   readerIds: string[];
   timesheetReaderIds: string[];
   deactivatedUserIds: string[];
+  /** They pull after their push's reply, so they get no event. */
+  pushingDevices: UserDevice[];
 }
 
 /** Each method reaches the sockets of every server process on the same database. */
@@ -33,6 +40,7 @@ type NoEvents = Record<string, never>;
 type HintSocket = Socket<NoEvents, HintEvents, NoEvents, { session: Session }>;
 
 const getUserRoom = (userId: string): string => `user:${userId}`;
+const getDeviceRoom = ({ userId, deviceId }: UserDevice): string => `device:${userId}:${deviceId}`;
 const getSessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 export function createEventServer(dependencies: {
@@ -76,19 +84,15 @@ export function createEventServer(dependencies: {
 
   io.on('connection', async (socket) => {
     const { session } = socket.data;
-    await socket.join([getUserRoom(session.user.id), getSessionRoom(session.id)]);
+    const userId = session.user.id;
+    const deviceId: unknown = socket.handshake.auth.deviceId;
+    const deviceRooms = typeof deviceId === 'string' ? [getDeviceRoom({ userId, deviceId })] : [];
+    await socket.join([getUserRoom(userId), getSessionRoom(session.id), ...deviceRooms]);
     // A revocation between the first check and the join found no socket to close.
     if (typeof (await authenticateSocket(socket)) === 'string') {
       socket.disconnect(true);
     }
   });
-
-  function emitToUsers(userIds: string[], event: keyof HintEvents): void {
-    // An empty room list would address every socket.
-    if (userIds.length > 0) {
-      io.to(userIds.map(getUserRoom)).emit(event);
-    }
-  }
 
   return {
     attach(httpServer) {
@@ -96,8 +100,16 @@ export function createEventServer(dependencies: {
     },
 
     publishCommit(notice) {
+      const recipients = io.except(notice.pushingDevices.map(getDeviceRoom));
+      function emitToUsers(userIds: string[], event: keyof HintEvents): void {
+        // An empty room list would address every socket.
+        if (userIds.length > 0) {
+          recipients.to(userIds.map(getUserRoom)).emit(event);
+        }
+      }
+
       if (notice.isReadByEveryone) {
-        io.emit('activity.changed');
+        recipients.emit('activity.changed');
       } else {
         emitToUsers(notice.readerIds, 'activity.changed');
       }

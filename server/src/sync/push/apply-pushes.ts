@@ -58,6 +58,7 @@ async function applyPush(
     return { userBefore, userAfter: userBefore, outcomes: [] };
   }
   writer.author = getAuthor(push);
+  writer.audience.pushingDevices.push({ userId: push.user.id, deviceId: push.deviceId });
   // This queries again only if an earlier push of the group changed one of these records.
   await versionCheck.checkChanges(listValidChanges(push));
   const staleUnitsActivityIds = new Set<string>();

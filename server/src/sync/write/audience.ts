@@ -1,5 +1,6 @@
 import type { Entity } from '../../../../domain/entities';
 import type { Role } from '../../../../domain/records';
+import type { UserDevice } from '../events/event-server';
 import type { LinkedRecord } from '../record-fields';
 
 type WrittenRecord = LinkedRecord & { role?: Role; isLicenseActive?: boolean };
@@ -32,6 +33,7 @@ export class Audience {
   readonly resets = new UserSelection();
   readonly timesheetReaders = new UserSelection();
   readonly deactivatedUserIds = new Set<string>();
+  readonly pushingDevices: UserDevice[] = [];
 
   addWrite(entity: Entity, previous: WrittenRecord | null, record: WrittenRecord): void {
     this.addReaders(entity, previous, record);

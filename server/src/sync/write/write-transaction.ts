@@ -80,6 +80,7 @@ async function commitTransaction(
     readerIds: [...new Set([...resetUserIds, ...readerIds])],
     timesheetReaderIds,
     deactivatedUserIds: [...audience.deactivatedUserIds],
+    pushingDevices: audience.pushingDevices,
   };
 }
 

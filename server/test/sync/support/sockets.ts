@@ -2,10 +2,10 @@ import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 /** Resolves once connected, and rejects with the server's reason. Closes when the test ends. */
-export async function connectSocket(serverUrl: string, token: unknown) {
+export async function connectSocket(serverUrl: string, token: unknown, deviceId?: string) {
   const socket = io(serverUrl, {
     transports: ['websocket'],
-    auth: { token },
+    auth: { token, deviceId },
     reconnection: false,
     forceNew: true,
   });
