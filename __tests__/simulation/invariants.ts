@@ -141,7 +141,7 @@ function loadAllRows(device: Device) {
 
 /** Invariant 3. */
 export async function assertEqualToFreshDevice({ device, client }: SimulatedDevice) {
-  const { token } = device.session.server!.api;
+  const { token } = device.session.server.api;
   const freshDevice = await openDevice(Object.assign(Object.create(client), { token }));
   const expectedRows = await loadAllRows(freshDevice);
   await freshDevice.session.close();

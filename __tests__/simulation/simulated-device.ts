@@ -72,7 +72,7 @@ export class SimulatedDevice {
 
   markResolved(changes: PendingChange[]) {
     for (const change of changes) {
-      this.savedChanges.get(change.id)!.isResolvedByUser = true;
+      this.savedChanges.get(change.id).isResolvedByUser = true;
     }
   }
 
@@ -122,7 +122,7 @@ export class SimulatedDevice {
       const response = await fetch(request);
       const body = await response.json();
       for (const result of body.results ?? []) {
-        this.savedChanges.get(result.id)!.statuses.push(result.status);
+        this.savedChanges.get(result.id).statuses.push(result.status);
       }
       observed.records = body.records ?? {};
       return Response.json(body, { status: response.status });

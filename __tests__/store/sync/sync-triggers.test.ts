@@ -16,7 +16,7 @@ const fixture = setUpScriptedServer();
 let stopTriggers: () => void;
 
 function getEngine() {
-  return fixture.device.session.server!.engine;
+  return fixture.device.session.server.engine;
 }
 
 async function startTriggers() {
