@@ -18,7 +18,7 @@ function listPairsBelow(minContrast: number, pairs: string[][]) {
   });
 }
 
-function combine(foregrounds: string[], backgrounds: string[]) {
+function listColorPairs(foregrounds: string[], backgrounds: string[]) {
   return foregrounds.flatMap((foreground) =>
     backgrounds.map((background) => [foreground, background]),
   );
@@ -46,7 +46,7 @@ describe.each(THEME_CASES)('$scheme theme on $surfaceKind', ({ scheme, surfaceKi
     expect(
       listPairsBelow(
         MIN_TEXT_CONTRAST,
-        combine([colors.onSurface, colors.onSurfaceVariant, ...toneColors], fills),
+        listColorPairs([colors.onSurface, colors.onSurfaceVariant, ...toneColors], fills),
       ),
     ).toEqual([]);
   });
@@ -54,7 +54,7 @@ describe.each(THEME_CASES)('$scheme theme on $surfaceKind', ({ scheme, surfaceKi
   test('text is readable on every colored fill', () => {
     const pairs = [
       ...TONES.map((tone) => [colors[tone], colors[`${tone}Container`]]),
-      ...combine([colors.onPrimary], [colors.primary, ...toneColors]),
+      ...listColorPairs([colors.onPrimary], [colors.primary, ...toneColors]),
       [colors.onSelection, colors.selection],
       [colors.onBrand, colors.brand],
     ];
@@ -66,7 +66,7 @@ describe.each(THEME_CASES)('$scheme theme on $surfaceKind', ({ scheme, surfaceKi
     expect(
       listPairsBelow(
         MIN_GRAPHIC_CONTRAST,
-        combine([colors.outline, colors.indicator], [colors.surface]),
+        listColorPairs([colors.outline, colors.indicator], [colors.surface]),
       ),
     ).toEqual([]);
   });

@@ -11,14 +11,14 @@ const INITIAL_STATE = { index: 1, routes: [{ name: 'List' }, { name: 'Form' }] }
 
 function Form({ navigation, isDirty }) {
   const guard = useDiscardGuard(isDirty);
-  function save() {
+  function saveForm() {
     guard.allowLeaving();
     navigation.goBack();
   }
   return (
     <>
       <Button label="Back" onPress={navigation.goBack} />
-      <Button label="Save" onPress={save} />
+      <Button label="Save" onPress={saveForm} />
       <DiscardSheet guard={guard} />
     </>
   );

@@ -70,18 +70,21 @@ const ACTIONS: Record<string, [number, Action]> = {
   syncAllAtOnce: [60, (_d, _c, world) => Promise.all(world.devices.map((d) => d.runSync()))],
   dropRequest: [
     15,
-    (device, { index }) => device.runSync((at, send) => (at === index ? failRequest() : send())),
+    (device, { index }) =>
+      device.runSync((at, forwardRequest) => (at === index ? failRequest() : forwardRequest())),
   ],
   dropReply: [
     45,
     (device, { index }) =>
-      device.runSync((at, send) => (at === index % 2 ? send().then(failRequest) : send())),
+      device.runSync((at, forwardRequest) =>
+        at === index % 2 ? forwardRequest().then(failRequest) : forwardRequest(),
+      ),
   ],
   editDuringSync: [
     25,
     (device, command) =>
-      device.runSync(async (requestIndex, send) => {
-        const response = await send();
+      device.runSync(async (requestIndex, forwardRequest) => {
+        const response = await forwardRequest();
         if (requestIndex === command.index % 2) {
           await runFieldEdit(device, command);
         }

@@ -66,7 +66,7 @@ function listChanges(world: World) {
   );
 }
 
-function check(isSatisfied: boolean, invariant: string, details: object) {
+function assertInvariant(isSatisfied: boolean, invariant: string, details: object) {
   if (!isSatisfied) {
     throw new Error(`${invariant}\n${JSON.stringify(details, null, 2)}`);
   }
@@ -77,12 +77,12 @@ export function assertEditsAppliedOnceOrShown(world: World, history: HistoryRow[
   for (const { device, change } of listChanges(world)) {
     const versions = listAppliedVersions(history, device, change);
     const details = { change, versions };
-    check(new Set(change.statuses).size <= 1, 'A resend changed its result', details);
-    check(versions.length <= 1, 'An edit was applied twice', details);
+    assertInvariant(new Set(change.statuses).size <= 1, 'A resend changed its result', details);
+    assertInvariant(versions.length <= 1, 'An edit was applied twice', details);
     if (change.statuses.includes('ok')) {
-      check(hasHadValues(history, change), 'An accepted edit was not applied', details);
+      assertInvariant(hasHadValues(history, change), 'An accepted edit was not applied', details);
     } else {
-      check(change.isResolvedByUser, 'An edit was lost without being shown', details);
+      assertInvariant(change.isResolvedByUser, 'An edit was lost without being shown', details);
     }
   }
 }
@@ -95,7 +95,10 @@ export async function assertRowsMatchHistory(device: SimulatedDevice, history: H
     const record = Object.assign({ isDeleted: false }, ...versions.map((v) => v.newValues));
     if (row && change.statuses.includes('ok')) {
       for (const [field] of getComparedValues(change)) {
-        check(row[field] === (record[field] ?? null), 'A record lost an edit', { row, versions });
+        assertInvariant(row[field] === (record[field] ?? null), 'A record lost an edit', {
+          row,
+          versions,
+        });
       }
     }
   }
@@ -115,14 +118,18 @@ export function assertOnlyRealConflicts(world: World, history: HistoryRow[]) {
           .map((other) => other.baseVersion),
       );
       const hasForeignVersion = foreignVersions.some((version) => version > earliestBase);
-      check(hasForeignVersion, 'A device conflicted with itself', details);
+      assertInvariant(hasForeignVersion, 'A device conflicted with itself', details);
     }
     const [applied] = listAppliedVersions(history, device, change);
     if (applied && change.statuses.includes('ok')) {
       const hasUnseenVersion = foreignVersions.some(
         (version) => version > change.seenVersion && version < applied.version,
       );
-      check(!hasUnseenVersion, 'An edit overwrote a version that its user had not seen', details);
+      assertInvariant(
+        !hasUnseenVersion,
+        'An edit overwrote a version that its user had not seen',
+        details,
+      );
     }
   }
 }
@@ -157,6 +164,6 @@ export async function assertNothingBlocked(device: SimulatedDevice) {
       ({ entityId, timesheetId }) =>
         entityId === change.entityId || (timesheetId && timesheetId === change.timesheetId),
     );
-    check(isBehindConflict, 'A change is blocked', { change, queue });
+    assertInvariant(isBehindConflict, 'A change is blocked', { change, queue });
   }
 }

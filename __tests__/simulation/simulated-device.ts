@@ -9,7 +9,7 @@ import type { StoreTask } from '@/store/store-context';
 /** What happens to the `requestIndex`th request of one sync. */
 export type RequestHook = (
   requestIndex: number,
-  send: () => Promise<Response>,
+  forwardRequest: () => Promise<Response>,
 ) => Promise<Response>;
 
 /** A change that the user saw saved. */
@@ -118,7 +118,7 @@ export class SimulatedDevice {
 
   private async sendRequest(request: Request) {
     const observed = { records: {} };
-    const send = async () => {
+    const forwardRequest = async () => {
       const response = await fetch(request);
       const body = await response.json();
       for (const result of body.results ?? []) {
@@ -127,7 +127,8 @@ export class SimulatedDevice {
       observed.records = body.records ?? {};
       return Response.json(body, { status: response.status });
     };
-    const response = await (this.requestHook?.(this.requestCount++, send) ?? send());
+    const response = await (this.requestHook?.(this.requestCount++, forwardRequest) ??
+      forwardRequest());
     for (const record of Object.values(observed.records).flat() as Record<string, never>[]) {
       this.pulledVersions.set(record.id, record.version);
     }

@@ -23,13 +23,13 @@ export function AudioRecorder({ children }: AudioRecorderProps): ReactNode {
 
   useEffect(() => () => void setRecordingAllowed(false), []);
 
-  async function start(): Promise<void> {
+  async function startRecording(): Promise<void> {
     await setRecordingAllowed(true);
     await recorder.prepareToRecordAsync();
     recorder.record();
   }
 
-  async function stop(): Promise<PickedMedia> {
+  async function stopRecording(): Promise<PickedMedia> {
     // Stopping resets the duration.
     const durationSeconds = recorder.getStatus().durationMillis / 1000;
     await recorder.stop();
@@ -39,5 +39,9 @@ export function AudioRecorder({ children }: AudioRecorderProps): ReactNode {
     return { uri: recorder.uri, kind: 'audio', mime: DEFAULT_MIME_BY_KIND.audio, durationSeconds };
   }
 
-  return children({ elapsedSeconds: durationMillis / 1000, start, stop });
+  return children({
+    elapsedSeconds: durationMillis / 1000,
+    start: startRecording,
+    stop: stopRecording,
+  });
 }

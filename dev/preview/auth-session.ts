@@ -14,10 +14,13 @@ export const popupAuthSession: AuthSessionService = {
         return;
       }
       const channel = new BroadcastChannel('workface-auth');
-      const closeTimer = setInterval(() => popup.closed && finish(null), CLOSE_POLL_INTERVAL_MS);
-      channel.onmessage = (event: MessageEvent<string>) => finish(event.data);
+      const closeTimer = setInterval(
+        () => popup.closed && finishSession(null),
+        CLOSE_POLL_INTERVAL_MS,
+      );
+      channel.onmessage = (event: MessageEvent<string>) => finishSession(event.data);
 
-      function finish(redirectUrl: string | null): void {
+      function finishSession(redirectUrl: string | null): void {
         clearInterval(closeTimer);
         channel.close();
         popup?.close();

@@ -12,7 +12,7 @@ test('two processes start together on an empty database', async () => {
     [1, 2].map(() => deployment.startServer({ DATABASE_URL: emptyDatabase.url })),
   );
 
-  const responses = await Promise.all(servers.map((server) => server.request('/health')));
+  const responses = await Promise.all(servers.map((server) => server.sendRequest('/health')));
   expect(responses.map((response) => response.status)).toEqual([200, 200]);
 });
 

@@ -35,38 +35,38 @@ function getMediaPath(relativePath: string) {
 
 describe('access', () => {
   it('serves a photo to a planner with its type', async () => {
-    const response = await site.planner.request(photo.remoteUrl);
+    const response = await site.planner.sendRequest(photo.remoteUrl);
 
     expect(response.headers.get('Content-Type')).toBe('image/jpeg');
     expect(await response.text()).toBe(CONTENT);
   });
 
   it('needs a token', async () => {
-    expect((await server.request(photo.remoteUrl)).status).toBe(401);
+    expect((await server.sendRequest(photo.remoteUrl)).status).toBe(401);
   });
 
   it('hides the file from a member who is not assigned', async () => {
     const outsider = await createUserDevice(server);
 
-    expect((await outsider.request(photo.remoteUrl)).status).toBe(404);
+    expect((await outsider.sendRequest(photo.remoteUrl)).status).toBe(404);
   });
 
   it('ends when the author is unassigned', async () => {
     await site.planner.apply(buildDeletion('assignment', site.assignment));
 
-    expect((await site.member.request(photo.remoteUrl)).status).toBe(404);
+    expect((await site.member.sendRequest(photo.remoteUrl)).status).toBe(404);
   });
 
   it('ends when the attachment is deleted', async () => {
     await site.member.apply(buildDeletion('attachment', photo));
 
-    expect((await site.planner.request(photo.remoteUrl)).status).toBe(404);
+    expect((await site.planner.sendRequest(photo.remoteUrl)).status).toBe(404);
   });
 
   it('reports a file that the media directory lacks', async () => {
     await rm(getMediaPath(photoPath));
 
-    const response = await site.planner.request(photo.remoteUrl);
+    const response = await site.planner.sendRequest(photo.remoteUrl);
 
     expect([response.status, (await response.json()).code]).toEqual([404, 'file_not_found']);
   });
@@ -78,7 +78,7 @@ it.each([
   ['bytes=-2', 206, 'bytes 8-9/10', '89'],
   ['bytes=10-', 416, 'bytes */10', ''],
 ])('answers Range %s with %i', async (range, status, contentRange, body) => {
-  const response = await site.member.request(photo.remoteUrl, { headers: { Range: range } });
+  const response = await site.member.sendRequest(photo.remoteUrl, { headers: { Range: range } });
 
   expect([response.status, response.headers.get('Content-Range'), await response.text()]).toEqual([
     status,
@@ -93,7 +93,7 @@ it.each(['text/html', 'image/svg+xml', 'application/pdf'])(
     const fields = buildDocumentFields(site.activity.id, { mime });
     const { url } = await (await uploadFile(site.planner, fields)).json();
 
-    const response = await site.member.request(url);
+    const response = await site.member.sendRequest(url);
 
     expect(Object.fromEntries(response.headers)).toMatchObject({
       'content-type': 'application/octet-stream',

@@ -34,7 +34,10 @@ export function uploadFile(
   const body = new FormData();
   Object.entries(fields).forEach(([name, value]) => body.append(name, value));
   body.append('file', new Blob([content]), fileName);
-  return client.request('kind' in fields ? '/attachments' : '/documents', { method: 'POST', body });
+  return client.sendRequest('kind' in fields ? '/attachments' : '/documents', {
+    method: 'POST',
+    body,
+  });
 }
 
 /** Sends everything before the file's content, and leaves the request open. */

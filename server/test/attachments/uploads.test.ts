@@ -57,7 +57,7 @@ describe('an accepted upload', () => {
 
     const { remoteUrl } = await (await uploadFile(site.member, fields, { content })).json();
 
-    const download = await site.member.request(remoteUrl);
+    const download = await site.member.sendRequest(remoteUrl);
     expect(content.equals(Buffer.from(await download.arrayBuffer()))).toBe(true);
   });
 
@@ -95,7 +95,7 @@ describe('a repeated id', () => {
     const response = await uploadFile(site.member, fields, { content: 'other' });
 
     expect([response.status, await response.json()]).toEqual([200, record]);
-    expect(await (await site.member.request(record.remoteUrl)).text()).toBe(CONTENT);
+    expect(await (await site.member.sendRequest(record.remoteUrl)).text()).toBe(CONTENT);
     expect(await listNewFiles()).toHaveLength(1);
   });
 
@@ -175,7 +175,11 @@ describe('a refused upload leaves nothing behind', () => {
     [MULTIPART_TYPE, ''],
   ])('with the type %s and the body %j', async (contentType, body) => {
     const headers = { 'Content-Type': contentType };
-    const response = await site.member.request('/attachments', { method: 'POST', headers, body });
+    const response = await site.member.sendRequest('/attachments', {
+      method: 'POST',
+      headers,
+      body,
+    });
 
     await expectRefusal(response, 400, 'invalid_request');
   });

@@ -12,7 +12,7 @@ async function signInNewPlanner() {
 }
 
 async function getRedirectTarget(headers) {
-  return (await server.request('/planner', { headers })).headers.get('Location');
+  return (await server.sendRequest('/planner', { headers })).headers.get('Location');
 }
 
 test('a visitor without a cookie is sent to sign-in', async () => {
@@ -22,7 +22,7 @@ test('a visitor without a cookie is sent to sign-in', async () => {
 test('a planner reaches the page after the mailed code', async () => {
   const { headers } = await signInNewPlanner();
 
-  expect((await server.request('/planner', { headers })).status).toBe(200);
+  expect((await server.sendRequest('/planner', { headers })).status).toBe(200);
 });
 
 test('the cookie is hidden from scripts, other sites, other paths and plain HTTP', async () => {
@@ -89,5 +89,5 @@ test('a form from another site is refused', async () => {
 test('the API does not accept the cookie', async () => {
   const { headers } = await signInNewPlanner();
 
-  expect((await server.request('/changes', { headers })).status).toBe(401);
+  expect((await server.sendRequest('/changes', { headers })).status).toBe(401);
 });

@@ -18,7 +18,7 @@ async function requestCodeForNewUser(link = createSignInLink()) {
 
 describe('the sign-in link', () => {
   test.each(['workface://auth', PREVIEW_REDIRECT_URI])('opens for %s', async (uri) => {
-    const response = await server.request(createSignInLink({ redirect_uri: uri }).path);
+    const response = await server.sendRequest(createSignInLink({ redirect_uri: uri }).path);
 
     expect(response.status).toBe(200);
     expect(await response.text()).toContain('E-mail address');
@@ -30,7 +30,7 @@ describe('the sign-in link', () => {
     { state: '' },
     { code_challenge: 'too-short' },
   ])('is refused with a page for %o', async (overrides) => {
-    const response = await server.request(createSignInLink(overrides).path);
+    const response = await server.sendRequest(createSignInLink(overrides).path);
 
     expect(response.status).toBe(400);
     expect(await response.text()).toContain('This sign-in link is not valid');
@@ -46,7 +46,7 @@ describe('the sign-in link', () => {
   });
 
   test('lets forms reach only this server and the redirect addresses', async () => {
-    const response = await server.request(createSignInLink().path);
+    const response = await server.sendRequest(createSignInLink().path);
 
     expect(response.headers.get('Content-Security-Policy')).toContain(
       "form-action 'self' workface: http://localhost:8081",
@@ -83,7 +83,7 @@ describe('the e-mail form', () => {
     const { user } = await server.createUser();
     const link = createSignInLink();
     async function getCodePage(email) {
-      const response = await server.request(
+      const response = await server.sendRequest(
         getLocation(await server.postForm(link.path, { email })),
       );
       return (await response.text()).replaceAll(email, 'ADDRESS');

@@ -17,7 +17,9 @@ describe('POST /auth/token', () => {
     const body = await (await server.postJson('/auth/token', grant)).json();
 
     expect(body.user).toEqual(user);
-    expect((await createApiClient(server.url, body.token).request('/changes')).status).toBe(200);
+    expect((await createApiClient(server.url, body.token).sendRequest('/changes')).status).toBe(
+      200,
+    );
   });
 
   test('refuses a wrong code verifier', async () => {
@@ -60,7 +62,7 @@ describe('POST /auth/token', () => {
 
 describe('a token', () => {
   test.each([undefined, 'unknown-token'])('is required: %s gives 401', async (token) => {
-    const response = await createApiClient(server.url, token).request('/changes');
+    const response = await createApiClient(server.url, token).sendRequest('/changes');
 
     expect(response.status).toBe(401);
     expect(await response.json()).toMatchObject({ code: 'unauthorized' });
@@ -76,14 +78,14 @@ describe('a token', () => {
     const member = await server.createUser();
     await server.database.update(sessions).set({ expiresAt: sql`now()` });
 
-    expect((await member.request('/changes')).status).toBe(401);
+    expect((await member.sendRequest('/changes')).status).toBe(401);
   });
 
   test('is extended by use', async () => {
     const member = await server.createUser();
     await server.database.update(sessions).set({ expiresAt: sql`now() + interval '1 day'` });
 
-    await member.request('/changes');
+    await member.sendRequest('/changes');
 
     const [session] = await server.database
       .select({ remainingDays: sql`round(extract(epoch from expires_at - now()) / 86400)::int` })
@@ -96,7 +98,7 @@ describe('a token', () => {
     const member = await server.createUser();
     await updateUser(server.dependencies, member.user, { isLicenseActive: false });
 
-    const response = await member.request('/changes');
+    const response = await member.sendRequest('/changes');
 
     expect(response.status).toBe(403);
     expect(await response.json()).toMatchObject({ code: 'license_inactive' });
@@ -108,7 +110,7 @@ describe('a token', () => {
 
     await updateUser(server.dependencies, user, { isLicenseActive: true });
 
-    expect((await member.request('/changes')).status).toBe(200);
+    expect((await member.sendRequest('/changes')).status).toBe(200);
   });
 });
 
@@ -119,10 +121,10 @@ describe('POST /auth/sign-out', () => {
       const member = await server.createUser();
       await updateUser(server.dependencies, member.user, { isLicenseActive });
 
-      const response = await member.request('/auth/sign-out', { method: 'POST' });
+      const response = await member.sendRequest('/auth/sign-out', { method: 'POST' });
 
       expect(response.status).toBe(204);
-      expect((await member.request('/changes')).status).toBe(401);
+      expect((await member.sendRequest('/changes')).status).toBe(401);
     },
   );
 
@@ -130,8 +132,10 @@ describe('POST /auth/sign-out', () => {
     const member = await server.createUser();
     const otherToken = await server.dependencies.sessions.createToken(member.user.id, 3600);
 
-    await member.request('/auth/sign-out', { method: 'POST' });
+    await member.sendRequest('/auth/sign-out', { method: 'POST' });
 
-    expect((await createApiClient(server.url, otherToken).request('/changes')).status).toBe(200);
+    expect((await createApiClient(server.url, otherToken).sendRequest('/changes')).status).toBe(
+      200,
+    );
   });
 });

@@ -45,12 +45,12 @@ async function createSubmittedWeek({ activityNames = ['Pour base slab'], dayCoun
     }),
   );
 
-  function download(format: string, from = monday, to = addDays(monday, 6)) {
-    return planner.request(`/exports/payroll?from=${from}&to=${to}&format=${format}`);
+  function downloadPayroll(format: string, from = monday, to = addDays(monday, 6)) {
+    return planner.sendRequest(`/exports/payroll?from=${from}&to=${to}&format=${format}`);
   }
 
   async function listCsvLines(from?: string, to?: string) {
-    return (await (await download('csv', from, to)).text()).split('\n').slice(1, -1);
+    return (await (await downloadPayroll('csv', from, to)).text()).split('\n').slice(1, -1);
   }
 
   return { monday, planner, member, activities, timesheet, download, listCsvLines };
@@ -80,7 +80,7 @@ describe('CSV', () => {
     });
     const approvedAt = timesheet.reviewedAt.slice(0, 19).replace('T', ' ');
 
-    const content = Buffer.from(await (await download('csv')).arrayBuffer()).toString();
+    const content = Buffer.from(await (await downloadPayroll('csv')).arrayBuffer()).toString();
 
     expect(content).toBe(
       `\uFEFF${HEADER}\n` +
@@ -99,7 +99,7 @@ describe('CSV', () => {
   ])('writes the name %j as one text cell', async (activityName, expectedCell) => {
     const { download } = await createApprovedWeek({ activityNames: [activityName] });
 
-    expect(await (await download('csv')).text()).toContain(`,"A0",${expectedCell},`);
+    expect(await (await downloadPayroll('csv')).text()).toContain(`,"A0",${expectedCell},`);
   });
 
   test('is an error, not a short file, when its database connection drops', async () => {
@@ -107,7 +107,7 @@ describe('CSV', () => {
 
     const response = await server.database.transaction(async (transaction) => {
       await transaction.execute('lock table time_entries');
-      const pendingResponse = download('csv');
+      const pendingResponse = downloadPayroll('csv');
       await expect.poll(terminateCopyConnections, { timeout: 15_000 }).toBe(1);
       return pendingResponse;
     });
@@ -118,7 +118,7 @@ describe('CSV', () => {
   test('is an attachment that is named after its range', async () => {
     const { download } = await createSubmittedWeek();
 
-    const response = await download('csv', '2020-01-01', '2020-01-31');
+    const response = await downloadPayroll('csv', '2020-01-01', '2020-01-31');
 
     expect(response.headers.get('Content-Disposition')).toContain(
       'attachment; filename="payroll-2020-01-01-to-2020-01-31.csv"',
@@ -134,7 +134,7 @@ describe('XLSX', () => {
     });
 
     const [{ data }] = await readExcelFile(
-      Buffer.from(await (await download('xlsx')).arrayBuffer()),
+      Buffer.from(await (await downloadPayroll('xlsx')).arrayBuffer()),
     );
 
     expect(data).toEqual([
@@ -205,7 +205,7 @@ describe('the request', () => {
   ])('%s is refused with its cause', async (query, expectedMessage) => {
     const planner = await server.createUser({ role: 'planner' });
 
-    const response = await planner.request(`/exports/payroll?${query}`);
+    const response = await planner.sendRequest(`/exports/payroll?${query}`);
 
     expect(response.status).toBe(400);
     expect((await response.json()).message).toContain(expectedMessage);
@@ -215,7 +215,7 @@ describe('the request', () => {
     const lead = await server.createUser({ role: 'lead' });
     const path = '/exports/payroll?from=2027-03-01&to=2027-03-07&format=csv';
 
-    expect((await lead.request(path)).status).toBe(403);
-    expect((await server.request(path)).status).toBe(401);
+    expect((await lead.sendRequest(path)).status).toBe(403);
+    expect((await server.sendRequest(path)).status).toBe(401);
   });
 });

@@ -61,7 +61,9 @@ test('while PostgreSQL refuses connections, nobody is signed out and health repo
   const server = await deployment.startServer();
   const { member } = await createSite(server);
   const getStatuses = () =>
-    Promise.all(['/health', '/changes'].map(async (path) => (await member.request(path)).status));
+    Promise.all(
+      ['/health', '/changes'].map(async (path) => (await member.sendRequest(path)).status),
+    );
 
   await runAdminQuery(`alter database ${deployment.testDatabase.name} allow_connections false`);
   await dropConnections(deployment);

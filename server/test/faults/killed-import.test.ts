@@ -15,9 +15,9 @@ async function uploadSchedule(server) {
   const body = new FormData();
   body.append('file', new Blob([XER]), 'schedule.xer');
   const jobPath = getLocation(
-    await server.request('/planner/imports', { method: 'POST', headers, body }),
+    await server.sendRequest('/planner/imports', { method: 'POST', headers, body }),
   );
-  const getPage = async () => (await server.request(jobPath, { headers })).text();
+  const getPage = async () => (await server.sendRequest(jobPath, { headers })).text();
 
   return {
     getPage,

@@ -55,7 +55,7 @@ test('an upload that a kill interrupts leaves no attachment, and its retry is co
 
   expect(await selectAllRecords(deployment.database, 'attachment')).toEqual([]);
   const attachment = await (await uploadFile(member, fields)).json();
-  const download = await member.request(attachment.remoteUrl);
+  const download = await member.sendRequest(attachment.remoteUrl);
   expect(await download.text()).toBe(CONTENT);
 });
 
@@ -68,7 +68,7 @@ test('SIGTERM lets a push in progress finish, then exits with 0', async () => {
   await blocker.waitUntilBlocked();
 
   const exitPromise = server.stop('SIGTERM');
-  await expect.poll(() => server.request('/health').catch(() => 'refused')).toBe('refused');
+  await expect.poll(() => server.sendRequest('/health').catch(() => 'refused')).toBe('refused');
   await blocker.release();
 
   expect(await pushPromise).toMatchObject({ status: 'ok' });

@@ -53,7 +53,7 @@ test('sign-out on one process closes the socket on the other', async () => {
   const { member } = await createSite(first);
   const { socket } = await connectSocket(second.url, member.token);
 
-  await member.request('/auth/sign-out', { method: 'POST' });
+  await member.sendRequest('/auth/sign-out', { method: 'POST' });
 
   await expect.poll(() => socket.connected).toBe(false);
 });

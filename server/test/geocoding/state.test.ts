@@ -59,12 +59,12 @@ describe('without a geocoder', () => {
   test('an unknown activity gives 404', async () => {
     const { planner } = await createSite(server);
 
-    expect((await planner.request(`/activities/${randomUUID()}/geocoding`)).status).toBe(404);
+    expect((await planner.sendRequest(`/activities/${randomUUID()}/geocoding`)).status).toBe(404);
   });
 
   test('a member is refused', async () => {
     const { member, activity } = await createSite(server);
 
-    expect((await member.request(`/activities/${activity.id}/geocoding`)).status).toBe(403);
+    expect((await member.sendRequest(`/activities/${activity.id}/geocoding`)).status).toBe(403);
   });
 });

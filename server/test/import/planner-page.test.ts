@@ -22,7 +22,8 @@ beforeAll(async () => {
   headers = await signInPlanner();
 });
 
-const getPage = async (pagePath: string) => (await server.request(pagePath, { headers })).text();
+const getPage = async (pagePath: string) =>
+  (await server.sendRequest(pagePath, { headers })).text();
 
 async function waitForJob(jobPath: string) {
   await expect
@@ -35,7 +36,7 @@ async function uploadFile(content: string, fileName = 'schedule.xer') {
   const body = new FormData();
   body.append('file', new Blob([content]), fileName);
   const jobPath = getLocation(
-    await server.request('/planner/imports', { method: 'POST', headers, body }),
+    await server.sendRequest('/planner/imports', { method: 'POST', headers, body }),
   );
   return { jobPath, jobId: path.basename(jobPath), page: await waitForJob(jobPath) };
 }
@@ -51,12 +52,12 @@ function listUploads() {
 test.each(['/planner', `/planner/progress/${crypto.randomUUID()}`, '/planner/payroll'])(
   '%s needs a signed-in planner',
   async (pagePath) => {
-    expect(getLocation(await server.request(pagePath))).toBe('/planner/sign-in');
+    expect(getLocation(await server.sendRequest(pagePath))).toBe('/planner/sign-in');
   },
 );
 
 test('refuses an upload from another site', async () => {
-  const response = await server.request('/planner/imports', {
+  const response = await server.sendRequest('/planner/imports', {
     method: 'POST',
     headers: { ...headers, 'Sec-Fetch-Site': 'cross-site' },
     body: new FormData(),
@@ -124,7 +125,7 @@ test('shows the file’s text and name as text', async () => {
 test('hides an upload from other planners', async () => {
   const { jobPath } = await uploadFile(XER);
 
-  const response = await server.request(jobPath, { headers: await signInPlanner() });
+  const response = await server.sendRequest(jobPath, { headers: await signInPlanner() });
 
   expect(response.status).toBe(404);
 });

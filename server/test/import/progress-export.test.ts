@@ -17,7 +17,7 @@ const completeOn = (actualStart: string, actualFinish = actualStart) =>
 
 async function requestWorkbook(role = 'planner') {
   const user = await server.createUser({ role });
-  return user.request(`/exports/progress/${(await findRecord('project')).id}`);
+  return user.sendRequest(`/exports/progress/${(await findRecord('project')).id}`);
 }
 
 async function downloadSheets() {
@@ -170,7 +170,7 @@ test('a Microsoft Project schedule exports a plain workbook keyed by unique ID',
 test('an unknown project is not found', async () => {
   const planner = await server.createUser({ role: 'planner' });
 
-  const response = await planner.request(`/exports/progress/${crypto.randomUUID()}`);
+  const response = await planner.sendRequest(`/exports/progress/${crypto.randomUUID()}`);
 
   expect(response.status).toBe(404);
 });

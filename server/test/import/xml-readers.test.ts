@@ -3,7 +3,7 @@ import { MSPDI, PMXML, readActivity, readSchedule, XER } from './schedule-files'
 
 describe('P6 XML', () => {
   test('gives the same schedule as the XER export of the same project', async () => {
-    const serialize = (schedule: object) =>
+    const serializeSchedule = (schedule: object) =>
       JSON.stringify(schedule, (field, value) => (field === 'format' ? undefined : value)).replace(
         /"(projectKey|key)":"[01]"/g,
         '"$1":""',
@@ -11,7 +11,9 @@ describe('P6 XML', () => {
 
     const [xmlSchedule, xerSchedule] = await Promise.all([readSchedule(PMXML), readSchedule(XER)]);
 
-    expect(JSON.parse(serialize(xmlSchedule))).toEqual(JSON.parse(serialize(xerSchedule)));
+    expect(JSON.parse(serializeSchedule(xmlSchedule))).toEqual(
+      JSON.parse(serializeSchedule(xerSchedule)),
+    );
   });
 
   test.each([

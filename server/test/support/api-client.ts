@@ -2,7 +2,7 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Sends requests to `baseUrl`, with `token` if given. Redirects are returned, not followed. */
 export function createApiClient(baseUrl: string, token?: string) {
-  function request(path: string, init: RequestInit = {}) {
+  function sendRequest(path: string, init: RequestInit = {}) {
     const headers = new Headers(init.headers);
     if (token) {
       headers.set('Authorization', `Bearer ${token}`);
@@ -11,10 +11,10 @@ export function createApiClient(baseUrl: string, token?: string) {
   }
 
   return {
-    request,
+    sendRequest,
     /** Returns the parsed body, and throws unless the status is 2xx. */
     async getJson(path: string) {
-      const response = await request(path);
+      const response = await sendRequest(path);
       if (!response.ok) {
         throw new Error(`GET ${path} returned ${response.status}: ${await response.text()}`);
       }
@@ -22,13 +22,13 @@ export function createApiClient(baseUrl: string, token?: string) {
     },
     /** Returns the Response, whatever its status. */
     postJson: (path: string, body: unknown) =>
-      request(path, {
+      sendRequest(path, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
         body: JSON.stringify(body),
       }),
     /** Returns the Response, whatever its status. */
     postForm: (path: string, fields: Record<string, string>, headers?: Record<string, string>) =>
-      request(path, { method: 'POST', headers, body: new URLSearchParams(fields) }),
+      sendRequest(path, { method: 'POST', headers, body: new URLSearchParams(fields) }),
   };
 }

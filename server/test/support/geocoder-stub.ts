@@ -21,12 +21,12 @@ export async function startGeocoderStub() {
   });
   let port = 0;
 
-  async function start() {
+  async function startListening() {
     await once(httpServer.listen(port, '127.0.0.1'), 'listening');
     port = getListeningPort(httpServer);
   }
 
-  await start();
+  await startListening();
   return {
     url: `http://127.0.0.1:${port}/nominatim/`,
     replies,
@@ -36,7 +36,7 @@ export async function startGeocoderStub() {
         (url) => url.searchParams.get('q')?.toLowerCase() === address.toLowerCase(),
       ).length,
     /** After `stop`, listens on the same port again. */
-    start,
+    start: startListening,
     async stop() {
       httpServer.close().closeAllConnections();
       await once(httpServer, 'close');

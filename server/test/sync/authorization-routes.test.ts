@@ -36,7 +36,7 @@ beforeAll(async () => {
   }
 });
 
-const get = (buildPath) => (client) => client.request(buildPath());
+const get = (buildPath) => (client) => client.sendRequest(buildPath());
 
 // prettier-ignore
 const REQUESTS = [

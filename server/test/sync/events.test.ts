@@ -84,7 +84,7 @@ test('signing out closes that token’s socket only', async () => {
   const signedOut = await connectSocket(server.url, member.token);
   const signedIn = await connectSocket(server.url, otherToken);
 
-  await member.request('/auth/sign-out', { method: 'POST' });
+  await member.sendRequest('/auth/sign-out', { method: 'POST' });
 
   await expect.poll(() => signedOut.socket.connected).toBe(false);
   expect(signedIn.socket.connected).toBe(true);

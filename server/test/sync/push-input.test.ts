@@ -15,7 +15,7 @@ import { createSharedActivity } from './support/shared-activity';
 const server = useTestServer();
 
 const postBody = (device, body) =>
-  device.request('/sync', {
+  device.sendRequest('/sync', {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body,
