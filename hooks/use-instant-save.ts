@@ -17,9 +17,9 @@ export function useInstantSave<Input>(
   const showSavedFeedback = useSavedFeedback();
   const showToast = useToast();
 
-  function save(input: Input, undoInput?: Input): void {
+  function saveInput(input: Input, undoInput?: Input): void {
     const action = undoInput
-      ? { label: text.common.undo, onPress: () => save(undoInput) }
+      ? { label: text.common.undo, onPress: () => saveInput(undoInput) }
       : undefined;
     mutateAsync(input).then(
       () => showSavedFeedback({ action }),
@@ -27,5 +27,5 @@ export function useInstantSave<Input>(
     );
   }
 
-  return save;
+  return saveInput;
 }

@@ -16,7 +16,7 @@ import { filterBySearch } from '@/utils/normalize-search-text';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 9;
 
-interface SearchableListProps<Item> {
+export interface SearchableListProps<Item> {
   query: { data: Item[] | undefined; error: Error | null; refetch: () => unknown };
   header: ReactNode;
   emptyState: ReactElement;

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useFormContext } from 'react-hook-form';
 
-import { FormSheet } from '@/components/planner/FormSheet';
 import { formatEnumValue } from '@/components/planner/options';
-import { Button, ChoiceRow, FormTextField, ListRow, Stack } from '@/components/ui';
+import { ChoiceRow, FormTextField, ListRow, Stack } from '@/components/ui';
 import { SIGNED_NUMBER_KEYBOARD } from '@/constants/keyboards';
 import { RELATIONSHIP_TYPES } from '@/domain/records';
 import { text } from '@/locales';
@@ -13,6 +12,7 @@ import { formatRelationship } from '@/utils/format-relationship';
 import { joinDetails } from '@/utils/format-text';
 
 import { ActivityPickerSheet } from './ActivityPickerSheet';
+import { DraftItemSheet } from './DraftItemSheet';
 import { ListSection } from './ListSection';
 import { useDraftList, type ItemSheetProps } from './use-draft-list';
 
@@ -21,8 +21,7 @@ const predecessorsText = text.planner.activity.predecessors;
 function PredecessorSheet({
   item,
   onSave,
-  onRemove,
-  onClose,
+  ...sheetProps
 }: ItemSheetProps<PredecessorDraft>): ReactElement {
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { type: item.type, lagText: formatNumberForInput(item.lagHours) },
@@ -33,13 +32,13 @@ function PredecessorSheet({
   );
   const { name, code, wbsName } = item.activity;
   return (
-    <FormSheet
+    <DraftItemSheet
+      {...sheetProps}
       title={name}
       subtitle={joinDetails(code, wbsName)}
-      saveLabel={text.common.done}
+      removeLabel={predecessorsText.remove}
       isDirty={formState.isDirty}
       onSave={savePredecessor}
-      onClose={onClose}
     >
       <Stack gap="none" role="radiogroup" aria-label={predecessorsText.type}>
         {RELATIONSHIP_TYPES.map((type) => (
@@ -64,10 +63,7 @@ function PredecessorSheet({
         unit={text.common.hourUnit}
         keyboardType={SIGNED_NUMBER_KEYBOARD}
       />
-      {onRemove && (
-        <Button variant="destructive" label={predecessorsText.remove} onPress={onRemove} />
-      )}
-    </FormSheet>
+    </DraftItemSheet>
   );
 }
 

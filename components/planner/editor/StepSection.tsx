@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useFormContext } from 'react-hook-form';
 
 import { NAME_RULES } from '@/components/planner/form-rules';
-import { FormSheet } from '@/components/planner/FormSheet';
-import { Button, FormTextField, IconButton, ListRow, Row } from '@/components/ui';
+import { FormTextField, IconButton, ListRow, Row } from '@/components/ui';
 import { text } from '@/locales';
 import type { ActivityDraft, StepDraft } from '@/utils/activity-draft';
 import { formatNumber } from '@/utils/format-number';
@@ -11,12 +10,14 @@ import { moveItem } from '@/utils/list-edits';
 import { validateQuantityText } from '@/utils/number-rules';
 import { formatDecimalForInput, parseDecimal } from '@/utils/parse-number';
 
+import { DraftItemSheet } from './DraftItemSheet';
 import { ListSection } from './ListSection';
 import { useDraftList, type ItemSheetProps } from './use-draft-list';
 
 const stepsText = text.planner.activity.steps;
 
-function StepSheet({ item, onSave, onRemove, onClose }: ItemSheetProps<StepDraft>): ReactElement {
+function StepSheet({ item, onSave, ...sheetProps }: ItemSheetProps<StepDraft>): ReactElement {
+  const isNew = !sheetProps.onRemove;
   const { control, formState, handleSubmit } = useForm({
     defaultValues: {
       name: item.name,
@@ -33,15 +34,15 @@ function StepSheet({ item, onSave, onRemove, onClose }: ItemSheetProps<StepDraft
     }),
   );
   return (
-    <FormSheet
-      title={onRemove ? stepsText.edit : stepsText.add}
-      saveLabel={text.common.done}
+    <DraftItemSheet
+      {...sheetProps}
+      title={isNew ? stepsText.add : stepsText.edit}
+      removeLabel={stepsText.remove}
       isDirty={formState.isDirty}
       onSave={saveStep}
-      onClose={onClose}
     >
       <FormTextField
-        autoFocus={!onRemove}
+        autoFocus={isNew}
         control={control}
         name="name"
         rules={NAME_RULES}
@@ -56,8 +57,7 @@ function StepSheet({ item, onSave, onRemove, onClose }: ItemSheetProps<StepDraft
         hint={stepsText.weightHint}
         keyboardType="decimal-pad"
       />
-      {onRemove && <Button variant="destructive" label={stepsText.remove} onPress={onRemove} />}
-    </FormSheet>
+    </DraftItemSheet>
   );
 }
 

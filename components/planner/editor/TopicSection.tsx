@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useFormContext } from 'react-hook-form';
 
 import { requireText } from '@/components/planner/form-rules';
-import { FormSheet } from '@/components/planner/FormSheet';
-import { Button, FormTextField, ListRow } from '@/components/ui';
+import { FormTextField, ListRow } from '@/components/ui';
 import { text } from '@/locales';
 import type { ActivityDraft, TopicDraft } from '@/utils/activity-draft';
 
+import { DraftItemSheet } from './DraftItemSheet';
 import { ListSection } from './ListSection';
 import { useDraftList, type ItemSheetProps } from './use-draft-list';
 
@@ -19,29 +19,29 @@ function formatExcerpt(body: string): string {
   return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
 }
 
-function TopicSheet({ item, onSave, onRemove, onClose }: ItemSheetProps<TopicDraft>): ReactElement {
+function TopicSheet({ item, onSave, ...sheetProps }: ItemSheetProps<TopicDraft>): ReactElement {
+  const isNew = !sheetProps.onRemove;
   const { control, formState, handleSubmit } = useForm({ defaultValues: item });
   const saveTopic = handleSubmit(({ id, topic, body }) =>
     onSave({ id, topic: topic.trim(), body: body.trim() }),
   );
   return (
-    <FormSheet
-      title={onRemove ? topicsText.edit : topicsText.add}
-      saveLabel={text.common.done}
+    <DraftItemSheet
+      {...sheetProps}
+      title={isNew ? topicsText.add : topicsText.edit}
+      removeLabel={topicsText.remove}
       isDirty={formState.isDirty}
       onSave={saveTopic}
-      onClose={onClose}
     >
       <FormTextField
-        autoFocus={!onRemove}
+        autoFocus={isNew}
         control={control}
         name="topic"
         rules={requireText(topicsText.topicRequired)}
         label={topicsText.topic}
       />
       <FormTextField multiline control={control} name="body" label={topicsText.body} />
-      {onRemove && <Button variant="destructive" label={topicsText.remove} onPress={onRemove} />}
-    </FormSheet>
+    </DraftItemSheet>
   );
 }
 
