@@ -27,13 +27,14 @@ export async function setPercent(
   await saveProgress(context, { activityId, progress, base });
 }
 
-/** Confirms and submits the timesheet of the week that contains `day`. */
+/** Confirms and submits the timesheet of the week that contains `day`, and returns it. */
 export async function submitWeek(context: StoreContext, day: string) {
   const { id, periodStart } = await getTimesheet(context, day);
   await submitTimesheet(context, {
     periodStart,
     confirmedEntries: await listTimeEntries(context, id),
   });
+  return getTimesheet(context, day);
 }
 
 /** The server handles each request to `path`, but the device gets only every second reply. */

@@ -1,14 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openTab, pressButton } from './app';
-import type { Device } from './device';
 import { LocalSchedule } from './local-schedule';
 import { getLocalToday } from '@/dev/stack';
 import { addDays } from '@/domain/dates';
 import type { Activity } from '@/domain/records';
 import { DEFAULT_PERIOD_SETTINGS, getPeriod } from '@/domain/timesheets';
-import { submitTimesheet } from '@/store/mutations/timesheets';
-import { getTimesheet, listTimeEntries } from '@/store/queries/timesheet-records';
 import { formatDateRange, formatDateWithWeekday } from '@/utils/format-date';
 
 /** The Monday of the current week, or of the week `weekOffset` weeks from it. */
@@ -32,14 +29,6 @@ export async function openAssignedSchedule(extraActivities: Partial<Activity>[] 
     await schedule.assignUser(activityId);
   }
   return { schedule, device: schedule.device, activityIds };
-}
-
-/** Submits the week of `day` with the hours that `device` holds, and returns the timesheet. */
-export async function submitWeek(device: Device, day: string) {
-  const { id, periodStart } = await device.runQuery(getTimesheet, day);
-  const confirmedEntries = await device.runQuery(listTimeEntries, id);
-  await device.runMutation(submitTimesheet, { periodStart, confirmedEntries });
-  return device.runQuery(getTimesheet, day);
 }
 
 export async function openCurrentTimesheet() {

@@ -1,4 +1,5 @@
-import { getMonday, openAssignedSchedule, submitWeek } from '@/__tests__/support/timesheets';
+import { submitWeek } from '@/__tests__/support/edits';
+import { getMonday, openAssignedSchedule } from '@/__tests__/support/timesheets';
 import { addDays } from '@/domain/dates';
 import { assignments } from '@/store/database/schema/records';
 import { savePeriodSettings } from '@/store/mutations/period-settings';
@@ -37,7 +38,7 @@ describe('setHours', () => {
 
   it('refuses a submitted week', async () => {
     const { device, activityIds } = await openDayWithHours(8);
-    await submitWeek(device, day);
+    await device.runMutation(submitWeek, day);
 
     await expect(
       device.runMutation(setHours, { activityId: activityIds[0], day, hours: 4 }),
@@ -83,7 +84,7 @@ describe('submitTimesheet', () => {
 describe('a review', () => {
   it('is refused for a member', async () => {
     const { schedule, device } = await openDayWithHours(8);
-    const timesheet = await submitWeek(device, day);
+    const timesheet = await device.runMutation(submitWeek, day);
     await schedule.setRole('member');
 
     await expect(device.runMutation(approveTimesheets, [timesheet])).rejects.toThrow(
@@ -99,14 +100,14 @@ describe('a review', () => {
       unitsHistory.push(rows.find((row) => row.activityId === activityIds[0]).actualUnits);
     }
 
-    const timesheet = await submitWeek(device, day);
+    const timesheet = await device.runMutation(submitWeek, day);
     await recordUnits();
     await device.runMutation(approveTimesheets, [timesheet]);
     await recordUnits();
     await device.runMutation(rejectTimesheet, { timesheet, comment: 'Too many hours' });
     await recordUnits();
     await device.runMutation(setHours, { activityId: activityIds[0], day, hours: 6 });
-    await device.runMutation(approveTimesheets, [await submitWeek(device, day)]);
+    await device.runMutation(approveTimesheets, [await device.runMutation(submitWeek, day)]);
     await recordUnits();
 
     expect(unitsHistory).toEqual([0, 8, 0, 6]);
@@ -126,7 +127,7 @@ describe('savePeriodSettings', () => {
   it('moves the due date of a rejected timesheet in the demo', async () => {
     const { device } = await openDayWithHours(8);
     await device.runMutation(rejectTimesheet, {
-      timesheet: await submitWeek(device, day),
+      timesheet: await device.runMutation(submitWeek, day),
       comment: 'Check',
     });
 
