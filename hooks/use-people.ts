@@ -7,7 +7,11 @@ import type { Resource, User } from '@/domain/records';
 import { text } from '@/locales';
 import { deleteResource, saveResource, saveUser, type UserFields } from '@/store/mutations/people';
 import type { FormInput } from '@/store/mutations/planner-edits';
-import { listResources, type ResourceWithUser } from '@/store/queries/people';
+import {
+  countActivitiesByResource,
+  listResources,
+  type ResourceWithUser,
+} from '@/store/queries/people';
 
 import { useFormSave, type FormSave } from './use-form-save';
 import { useLocalQuery } from './use-local-query';
@@ -15,6 +19,10 @@ import { useSession } from './use-session';
 
 export function useResources(): UseQueryResult<ResourceWithUser[]> {
   return useLocalQuery(['resources'], listResources);
+}
+
+export function useActivityCountsByResource(): UseQueryResult<Record<string, number>> {
+  return useLocalQuery(['activityCountsByResource'], countActivitiesByResource);
 }
 
 export function useSaveUser(): FormSave<Required<FormInput<User, UserFields>>> {

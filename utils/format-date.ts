@@ -73,13 +73,21 @@ export function formatWeekday(
   return WEEKDAY_FORMATTERS[width](date);
 }
 
+/** A year that both dates share is written once, in the locales that write it last. */
+function formatRangeWithYear(startDate: CalendarDate, endDate: CalendarDate): string {
+  const endText = formatDateWithYear(endDate);
+  const endsWithStartYear = endText.endsWith(startDate.slice(0, 4));
+  const formatStart = endsWithStartYear ? formatMonthDay : formatDateWithYear;
+  return `${formatStart(startDate)} – ${endText}`;
+}
+
 /** `Jan 11 – 17`, `11 – 17 Jan` or `Dec 28 – Jan 3`. Hermes has no `formatRange`. */
 export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
   if (startDate === endDate) {
     return formatDate(startDate);
   }
   if (needsYear(startDate) || needsYear(endDate)) {
-    return `${formatDateWithYear(startDate)} – ${formatDateWithYear(endDate)}`;
+    return formatRangeWithYear(startDate, endDate);
   }
   const startText = formatMonthDay(startDate);
   const endText = formatMonthDay(endDate);

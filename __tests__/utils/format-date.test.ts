@@ -24,6 +24,7 @@ test.each([
   ['2027-01-11', '2027-01-11', 'Jan 11'],
   ['2027-01-11', '2027-01-17', 'Jan 11 – 17'],
   ['2026-12-28', '2027-01-03', 'Dec 28 – Jan 3'],
+  ['2026-06-25', '2026-07-06', 'Jun 25 – Jul 6, 2026'],
   ['2025-01-11', '2027-01-17', 'Jan 11, 2025 – Jan 17, 2027'],
 ])('%s to %s is shown as %s', (startDate, endDate, expectedText) => {
   expect(formatDateRange(startDate, endDate)).toBe(expectedText);

@@ -45,6 +45,7 @@ interface AssignmentSheetProps extends AssignedResource {
 export function AssignmentSheet({
   assignment,
   resource,
+  displayName,
   onClose,
 }: AssignmentSheetProps): ReactElement {
   const { today } = useProfile();
@@ -69,7 +70,7 @@ export function AssignmentSheet({
   return (
     <Sheet
       isVisible
-      title={resource.name}
+      title={displayName}
       subtitle={resourcesText.actualUnits(formatUnits(assignment.actualUnits, resource.type))}
       isDirty={isDirty}
       onClose={onClose}

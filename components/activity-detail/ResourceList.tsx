@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Avatar, Icon, IconBadge, ListCard, ListRow, SectionHeader, Text } from '@/components/ui';
 import { canUpdateAssignment } from '@/domain/permissions';
-import type { Resource } from '@/domain/records';
 import { useProfile } from '@/hooks/use-profile';
 import { text } from '@/locales';
 import type { AssignedResource } from '@/store/queries/activity-children';
@@ -14,10 +13,10 @@ import { formatAssignmentProgress } from './format-assignment';
 
 const resourcesText = text.activityDetail.resources;
 
-function ResourceBadge({ resource, isOwn }: { resource: Resource; isOwn: boolean }): ReactElement {
-  switch (resource.type) {
+function ResourceBadge({ row, isOwn }: { row: AssignedResource; isOwn: boolean }): ReactElement {
+  switch (row.resource.type) {
     case 'labor':
-      return <Avatar name={resource.name} tone={isOwn ? 'accent' : 'info'} />;
+      return <Avatar name={row.displayName} tone={isOwn ? 'accent' : 'info'} />;
     case 'equipment':
       return <IconBadge icon="construct-outline" tone="warning" />;
     case 'material':
@@ -48,13 +47,13 @@ export function ResourceList({ detail }: { detail: ActivityDetail }): ReactEleme
       <ListCard>
         {rows.length === 0 && <ListRow title={resourcesText.empty} titleColor="onSurfaceVariant" />}
         {rows.map((row) => {
-          const { assignment, resource } = row;
+          const { assignment, resource, displayName } = row;
           const isOwn = resource.id === user.resourceId;
           return (
             <ListRow
               key={assignment.id}
-              leading={<ResourceBadge resource={resource} isOwn={isOwn} />}
-              title={isOwn ? resourcesText.ownName(resource.name) : resource.name}
+              leading={<ResourceBadge row={row} isOwn={isOwn} />}
+              title={isOwn ? resourcesText.ownName(displayName) : displayName}
               subtitle={formatAssignmentProgress(row)}
               trailing={isRowEditable(row) ? undefined : <LockIcon />}
               onPress={isRowEditable(row) ? () => setEditedRow(row) : undefined}

@@ -18,6 +18,9 @@ const PIN_SIZE = 44;
 /** Six decimal places are about 0.1 m. */
 const DECIMAL_PLACES = 6;
 
+/** One point on the screen is about 150 m at this zoom, and too coarse below it. */
+const MIN_PIN_ZOOM = 10;
+
 interface PinDropSheetProps {
   /** Null starts at the activities that already have a location. */
   initialCoordinates: Coordinates | null;
@@ -48,14 +51,15 @@ export function PinDropSheet({
     createClusterMarker(cluster, today),
   );
 
+  const isPrecise = viewport.zoom >= MIN_PIN_ZOOM;
   const footer = (
     <>
       <Text variant="captionStrong" align="center" aria-live="polite">
-        {formatCoordinates(coordinates)}
+        {isPrecise ? formatCoordinates(coordinates) : text.map.zoomInToDropPin}
       </Text>
       <Button
         label={text.map.confirmPin}
-        isDisabled={isPending}
+        isDisabled={isPending || !isPrecise}
         onPress={() => onConfirm(coordinates)}
       />
     </>

@@ -1,4 +1,11 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
@@ -22,12 +29,13 @@ export function Card({ children, variant = 'surface', style, ...props }: CardPro
     inverse: { backgroundColor: colors.inverseSurface },
     inset: [styles.inset, { backgroundColor: colors.surfaceVariant }],
   };
+  // An inset panel takes its background from the parent's colors, so its text must too.
+  const isOnInverse = useContext(SurfaceKindContext) === 'inverse';
+  const isInverse = variant === 'inverse' || (variant === 'inset' && isOnInverse);
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={[styles.card, variantStyles[variant], style]} {...props}>
-      <SurfaceKindContext value={variant === 'inverse' ? 'inverse' : 'surface'}>
-        {children}
-      </SurfaceKindContext>
+      <SurfaceKindContext value={isInverse ? 'inverse' : 'surface'}>{children}</SurfaceKindContext>
     </Container>
   );
 }

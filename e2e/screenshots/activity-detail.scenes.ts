@@ -1,12 +1,11 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
+import { pressButton } from '../support/field-work';
 import { expect, scene } from '../support/scene';
 import { buildCreation } from '@/dev/stack';
 import { getProgress } from '@/domain/progress';
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+const HISTORY_URL_PATTERN = /\/activities\/[^/]+\/history/;
 
 function openDetailTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).last().click();
@@ -87,6 +86,23 @@ scene('details, notebook, related and history', async ({ stack, seed, app, page,
   await capture('related', { isMainScreen: true });
   await pressButton(page, /Install wall sleeves/);
   await capture('not-assigned');
+});
+
+scene('a slow and a failed read', async ({ stack, seed, app, page, capture }) => {
+  await app.signIn(stack, seed.member.user.email);
+  await openActivity(page, 'A1210');
+  const heldRoutes: Route[] = [];
+  await page.route(HISTORY_URL_PATTERN, (route) => heldRoutes.push(route));
+
+  await openDetailTab(page, 'History');
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
+  await capture('history-loading');
+
+  await stack.queryDatabase('alter table history rename to unreadable_history');
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await page.unroute(HISTORY_URL_PATTERN);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('history-failed');
 });
 
 scene('other kinds of activity', async ({ stack, seed, app, page, capture }) => {

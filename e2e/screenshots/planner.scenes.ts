@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/field-work';
 import { expect, scene } from '../support/scene';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { buildCreation } from '@/dev/stack';
 
 function fillField(page: Page, name: string, value: string) {
   return page.getByRole('textbox', { name, exact: true }).last().fill(value);
@@ -15,6 +13,14 @@ function scrollToHeading(page: Page, name: string) {
     .getByRole('heading', { name, exact: true })
     .evaluate((heading) => heading.scrollIntoView());
 }
+
+scene('a new server', async ({ stack, app, page, capture }) => {
+  await app.signIn(stack, (await stack.createPlanner()).user.email);
+  await app.openTab('Planner');
+  await page.getByText(`${stack.serverUrl}/planner`).waitFor();
+  await scrollToHeading(page, 'Projects');
+  await capture('home-empty');
+});
 
 scene('projects and WBS', async ({ stack, seed, app, page, capture }) => {
   await app.signIn(stack, seed.planner.user.email);
@@ -52,6 +58,12 @@ scene('projects and WBS', async ({ stack, seed, app, page, capture }) => {
   await capture('project-search');
   await pressButton(page, 'Edit project');
   await capture('project-editor');
+  await page.getByRole('switch', { name: 'Archived' }).click();
+  await pressButton(page, 'Save project');
+  await expect(page.getByText(/· Archived$/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Show 1 archived');
+  await capture('home-archived');
 });
 
 scene('activity editor', async ({ stack, seed, app, page, capture }) => {
@@ -116,6 +128,36 @@ scene('people and definitions', async ({ stack, seed, app, page, capture }) => {
   await capture('field-editor');
 });
 
+scene('a changed link and an unsent invitation', async ({ stack, seed, app, page, capture }) => {
+  await seed.planner.createRecord(
+    buildCreation('resource', { name: 'Concrete foreman', code: 'CF', type: 'labor' }),
+  );
+  await app.signIn(stack, seed.planner.user.email);
+  await app.openTab('Planner');
+  await pressButton(page, 'Resources');
+  await pressButton(page, /^Tom Becker/);
+  await pressButton(page, /^Linked resource/);
+  await capture('person-link-options');
+  await page.getByRole('radio', { name: 'Concrete foreman' }).click();
+  await capture('person-link-warning', { isMainScreen: true });
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+
+  await page.route('**/users', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), isInvitationSent: false },
+    });
+  });
+  await pressButton(page, 'Invite person');
+  await fillField(page, 'Name', 'Lena Fischer');
+  await fillField(page, 'E-mail address', 'lena@example.test');
+  await pressButton(page, 'Send invitation');
+  await expect(page.getByText('The e-mail could not be sent')).toBeVisible();
+  await capture('invite-mail-failed');
+});
+
 scene('planning in the demo', async ({ app, page, capture }) => {
   await app.startDemo();
   await app.openTab('Planner');
@@ -129,9 +171,13 @@ scene('planning in the demo', async ({ app, page, capture }) => {
   await pressButton(page, 'New project');
   await fillField(page, 'Name', 'Northern Interceptor Sewer Rehabilitation and Outfall, Phase 2');
   await pressButton(page, 'Save project');
+  await expect(page.getByText('Nothing is planned yet.')).toBeVisible();
   await capture('demo-project-empty');
   await pressButton(page, 'Add activity');
   await fillField(page, 'Address or coordinates', '12 Mill Lane');
   await scrollToHeading(page, 'Resources');
   await capture('demo-editor');
+  await pressButton(page, 'Drop a pin');
+  await expect(page.getByText('Zoom in to place the pin')).toBeVisible();
+  await capture('demo-pin-zoomed-out');
 });

@@ -1,4 +1,4 @@
-import { getRowCells, pressButton } from '../support/field-work';
+import { getRowCells, pressButton, submitOpenTimesheet } from '../support/field-work';
 import { expect, scene } from '../support/scene';
 import { createActivity, createProject, createTimeEntries, getLocalToday } from '@/dev/stack';
 
@@ -38,6 +38,7 @@ scene('a member fills in and submits a week', async ({ stack, seed, app, page, c
   await capture('add-activity');
   await pressButton(page, 'Close');
   await pressButton(page, 'Copy last week');
+  await expect(page.getByText('Copy activities and hours')).toBeVisible();
   await capture('copy-last-week');
   await pressButton(page, 'Close');
 
@@ -75,6 +76,36 @@ scene('a member logs hours from an activity', async ({ stack, seed, app, page, c
   await capture('log-hours', { isMainScreen: true });
 });
 
+scene('this week is rejected', async ({ stack, seed, app, page, capture }) => {
+  await app.signIn(stack, seed.member.user.email);
+  await app.openTab('Timesheets');
+  await pressButton(page, 'Enter hours');
+  await submitOpenTimesheet(page);
+  await expect(page.getByText('Read-only while it waits for review.')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  const [timesheet] = (await seed.member.listRecords('timesheet')).filter(
+    ({ state, periodEnd }) => state === 'submitted' && periodEnd >= getLocalToday(),
+  );
+  await seed.planner.updateRecord('timesheet', timesheet.id, {
+    state: 'rejected',
+    reviewerComment: 'The pump pads belong on the anchor bolt activity.',
+  });
+  await expect(page.getByText(/^The pump pads belong/)).toBeVisible();
+  await capture('periods-rejected-this-week');
+});
+
+scene('an inactive license', async ({ stack, seed, app, page, capture }) => {
+  await app.signIn(stack, seed.member.user.email);
+  await seed.planner.updateRecord('user', seed.member.user.id, { isLicenseActive: false });
+  await app.open();
+  await expect(page.getByText(/^License inactive/).first()).toBeVisible();
+  await app.openTab('Timesheets');
+  await capture('periods-license-inactive');
+  await pressButton(page, 'View hours');
+  await capture('grid-license-inactive', { isMainScreen: true });
+});
+
 scene('a planner reviews and exports', async ({ stack, seed, app, page, capture }) => {
   await app.signIn(stack, seed.planner.user.email);
   await app.openTab('Planner');
@@ -88,6 +119,7 @@ scene('a planner reviews and exports', async ({ stack, seed, app, page, capture 
   await capture('approvals', { isMainScreen: true });
 
   await pressButton(page, /^Maria Ortiz ·/);
+  await expect(page.getByRole('button', { name: 'Reject' })).toBeVisible();
   await capture('review', { isMainScreen: true });
   await pressButton(page, 'Reject');
   await pressButton(page, 'Reject timesheet');

@@ -25,5 +25,6 @@ export const mapText = {
   activitiesHere: (count: number): string => `${formatNumber(count)} activities here`,
   dropPin: 'Drop a pin',
   dropPinHint: 'Move the map until the pin is on the spot.',
+  zoomInToDropPin: 'Zoom in to place the pin',
   confirmPin: 'Use this location',
 };

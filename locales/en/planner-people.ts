@@ -16,6 +16,9 @@ export const peopleText = {
   licenseInactive: 'Inactive',
   linkedResource: 'Linked resource',
   linkedResourceHint: 'They get the activities that this resource has in the schedule.',
+  relinkWarning: (activityCountText: string): string =>
+    `They lose access to ${activityCountText} of their current resource`,
+  relinkAdvice: 'Use Assign people afterwards if they should keep that work.',
   newResource: 'A new resource',
   invite: 'Invite person',
   sendInvitation: 'Send invitation',

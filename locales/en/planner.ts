@@ -24,7 +24,8 @@ export const plannerText = {
     projects: 'Projects',
     emptyTitle: 'No projects yet.',
     allArchivedTitle: 'Every project is archived.',
-    emptyMessage: 'Create one here, or import a schedule from P6 or Microsoft Project.',
+    emptyMessage:
+      'Create one here, or import a P6 or Microsoft Project schedule at the address below.',
     emptyDemoMessage: 'Create a project, then add its first activity.',
     showArchived: (count: number): string => `Show ${formatNumber(count)} archived`,
     hideArchived: 'Hide archived',

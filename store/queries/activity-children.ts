@@ -11,9 +11,12 @@ import {
 } from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
 
+import { resourceDisplayName } from './people';
+
 export interface AssignedResource {
   assignment: Assignment;
   resource: Resource;
+  displayName: string;
 }
 
 export interface RelatedActivity {
@@ -36,7 +39,7 @@ export function listAssignedResources(
   activityId: string,
 ): Promise<AssignedResource[]> {
   return database
-    .select({ assignment: assignments, resource: resources })
+    .select({ assignment: assignments, resource: resources, displayName: resourceDisplayName })
     .from(assignments)
     .innerJoin(resources, eq(resources.id, assignments.resourceId))
     .where(and(eq(assignments.activityId, activityId), eq(assignments.isDeleted, false)))
@@ -44,7 +47,7 @@ export function listAssignedResources(
       desc(eq(resources.id, user.resourceId)),
       desc(eq(resources.type, 'labor')),
       resources.type,
-      sql`${resources.name} collate nocase`,
+      sql`${resourceDisplayName} collate nocase`,
       assignments.id,
     );
 }

@@ -16,6 +16,7 @@ import {
 } from './activity-children';
 import { hasPendingChanges, isAssignedTo } from './conditions';
 import { listNotes, type Note } from './notes';
+import { resourceDisplayName } from './people';
 import { getAwaitedPredecessors, type AwaitedPredecessor } from './readiness';
 
 export interface ActivityDetail {
@@ -76,7 +77,7 @@ export async function getActivityDetail(
     .select({
       activity: activities,
       project: projects,
-      primaryResourceName: resources.name,
+      primaryResourceName: resourceDisplayName,
       starId: stars.id,
       isAssigned: isAssignedTo(activities.id, user.resourceId),
       hasPendingChanges: hasPendingChanges(activities.id),

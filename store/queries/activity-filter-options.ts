@@ -13,6 +13,7 @@ import { joinDetails } from '@/utils/format-text';
 import { flattenWbsTree } from '@/utils/wbs-tree';
 
 import { matchesFilters } from './activity-conditions';
+import { resourceDisplayName } from './people';
 
 export interface FilterOption extends FilterChoice {
   description?: string;
@@ -96,7 +97,7 @@ const listPrimaryResourceOptions: OptionQuery = async ({ database }, isListed) =
     .from(activities)
     .where(isListed);
   const options = await database
-    .select({ value: resources.id, label: resources.name })
+    .select({ value: resources.id, label: resourceDisplayName })
     .from(resources)
     .where(inArray(resources.id, usedIds));
   return sortByLabel(options);

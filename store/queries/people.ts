@@ -1,7 +1,13 @@
-import { and, asc, eq, isNull, sql } from 'drizzle-orm';
+import { and, asc, countDistinct, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Resource, User } from '@/domain/records';
-import { resources, users } from '@/store/database/schema/records';
+import {
+  activities,
+  assignments,
+  projects,
+  resources,
+  users,
+} from '@/store/database/schema/records';
 import type { StoreContext } from '@/store/store-context';
 
 export interface ResourceWithUser {
@@ -9,6 +15,26 @@ export interface ResourceWithUser {
   /** Null for a trade, a machine or a person without an account. */
   user: User | null;
 }
+
+const isLinkedUser = and(eq(users.resourceId, resources.id), eq(users.isDeleted, false));
+
+/**
+ * The linked person's name, or else the schedule's name for the resource. Only a planner's device
+ * holds other users, so a member's device resolves no name but their own.
+ */
+export const resourceDisplayName = sql<string>`coalesce(
+  (select ${users.name} from ${users} where ${isLinkedUser}), ${resources.name})`;
+
+/** Matches the assignments to the activities of projects that are not archived. */
+export const isActiveAssignment = and(
+  eq(assignments.isDeleted, false),
+  sql`exists (select 1 from ${activities}, ${projects} where ${and(
+    eq(activities.id, assignments.activityId),
+    eq(activities.isDeleted, false),
+    eq(projects.id, activities.projectId),
+    eq(projects.isArchived, false),
+  )})`,
+);
 
 export function listUsers({ database }: StoreContext): Promise<User[]> {
   return database.select().from(users).where(eq(users.isDeleted, false));
@@ -19,7 +45,19 @@ export function listResources({ database }: StoreContext): Promise<ResourceWithU
   return database
     .select({ resource: resources, user: users })
     .from(resources)
-    .leftJoin(users, and(eq(users.resourceId, resources.id), eq(users.isDeleted, false)))
+    .leftJoin(users, isLinkedUser)
     .where(eq(resources.isDeleted, false))
-    .orderBy(isNull(users.id), asc(sql`coalesce(${users.name}, ${resources.name}) collate nocase`));
+    .orderBy(isNull(users.id), asc(sql`${resourceDisplayName} collate nocase`));
+}
+
+/** Counts each resource's activities outside archived projects, by resource id. */
+export async function countActivitiesByResource({
+  database,
+}: StoreContext): Promise<Record<string, number>> {
+  const rows = await database
+    .select({ resourceId: assignments.resourceId, count: countDistinct(assignments.activityId) })
+    .from(assignments)
+    .where(isActiveAssignment)
+    .groupBy(assignments.resourceId);
+  return Object.fromEntries(rows.map((row) => [row.resourceId, row.count]));
 }

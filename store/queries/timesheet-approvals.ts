@@ -28,6 +28,7 @@ import {
 import type { StoreContext } from '@/store/store-context';
 import { groupBy } from '@/domain/collections';
 
+import { isActiveAssignment, resourceDisplayName } from './people';
 import { getPeriodSettings, hasHours } from './timesheet-records';
 
 export interface ReviewItem {
@@ -66,7 +67,7 @@ async function listReviewWeeks(
   const items = await database
     .select({
       timesheet: timesheets,
-      ownerName: resources.name,
+      ownerName: resourceDisplayName,
       totalHours: sql`total(${timeEntries.hours})`.mapWith(Number),
       dayCount: countDistinct(timeEntries.day),
     })
@@ -75,7 +76,7 @@ async function listReviewWeeks(
     .leftJoin(timeEntries, and(eq(timeEntries.timesheetId, timesheets.id), hasHours))
     .where(condition)
     .groupBy(timesheets.id)
-    .orderBy(timesheets.periodStart, sql`${resources.name} collate nocase`);
+    .orderBy(timesheets.periodStart, sql`${resourceDisplayName} collate nocase`);
   return [...groupBy(items, (item) => item.timesheet.periodStart)].map(
     ([periodStart, weekItems]) => ({
       periodStart,
@@ -110,7 +111,7 @@ export async function listApprovedWeeks(
 }
 
 /**
- * Licensed people with an assignment or hours whose timesheet is open or rejected.
+ * Licensed people with an active assignment or hours whose timesheet is open or rejected.
  * `weekOffset` is 0 for the current week and -1 for the one before it.
  */
 export async function listMissingSubmissions(
@@ -125,7 +126,7 @@ export async function listMissingSubmissions(
   const assignedResourceIds = database
     .select({ resourceId: assignments.resourceId })
     .from(assignments)
-    .where(eq(assignments.isDeleted, false));
+    .where(isActiveAssignment);
   // The sum goes by day, because an open timesheet may have no row yet.
   const weekHours = sql`(select total(${timeEntries.hours}) from ${timeEntries} where ${and(
     eq(timeEntries.resourceId, users.resourceId),

@@ -9,6 +9,7 @@ import type { StoreContext } from '@/store/store-context';
 
 import { isDue } from './activity-conditions';
 import { isAssignedTo } from './conditions';
+import { resourceDisplayName } from './people';
 import { getTimesheet, listTimeEntries } from './timesheet-records';
 import { createSummarizer, type TimesheetSummary } from './timesheet-summaries';
 
@@ -112,7 +113,7 @@ export async function getTimesheetGrid(
 ): Promise<TimesheetGrid> {
   const { timesheet, entries } = await getTimesheetWeek(context, periodStart, resourceId);
   const [owner] = await context.database
-    .select()
+    .select({ name: resourceDisplayName })
     .from(resources)
     .where(eq(resources.id, resourceId));
   const isEditable =

@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { openTab, pressButton, renderDemoApp, user } from '@/__tests__/support/app';
 import { openDemoDevice } from '@/__tests__/support/device';
 import { Planning } from '@/__tests__/support/planning';
+import { SITE_ZOOM } from '@/utils/map-viewport';
 
 const LOCATION_LABEL = 'Address or coordinates';
+const REGION_ZOOM = 9;
 
 async function replaceText(label, value) {
   await user.paste(await screen.findByLabelText(label), value);
@@ -58,6 +60,28 @@ it('refuses coordinates that are out of range', async () => {
   await pressButton('Save activity');
 
   expect(await screen.findByText(/^These coordinates are not valid/)).toBeOnTheScreen();
+});
+
+it('saves a dropped pin with its address', async () => {
+  await pressButton('Remove pin');
+  await pressButton('Drop a pin');
+  await pressButton('Use this location');
+  await pressButton('Save activity');
+  await openActivity();
+
+  expect(screen.getByText('On the map at 45.50000, -122.70000')).toBeOnTheScreen();
+  expect(screen.getByLabelText(LOCATION_LABEL)).toHaveDisplayValue('Gate 2');
+});
+
+it('does not accept a pin on a map that is zoomed far out', async () => {
+  await pressButton('Move pin');
+
+  for (let zoom = SITE_ZOOM; zoom > REGION_ZOOM; zoom--) {
+    await pressButton('Zoom out');
+  }
+
+  expect(screen.getByText('Zoom in to place the pin')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Use this location' })).toBeDisabled();
 });
 
 it('saves a predecessor with its type and lag', async () => {

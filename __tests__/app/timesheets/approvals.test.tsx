@@ -2,12 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { chooseOption, replaceText } from '@/__tests__/support/activity-detail';
 import { openTab, pressButton, user } from '@/__tests__/support/app';
-import {
-  formatWeek,
-  getMonday,
-  openAssignedSchedule,
-  submitWeek,
-} from '@/__tests__/support/timesheets';
+import { submitWeek } from '@/__tests__/support/edits';
+import { formatWeek, getMonday, openAssignedSchedule } from '@/__tests__/support/timesheets';
+import { THEMES } from '@/constants/theme';
 import { getLocalToday } from '@/dev/stack';
 import { getPeriod } from '@/domain/timesheets';
 import { setHours } from '@/store/mutations/time-entries';
@@ -18,7 +15,7 @@ async function renderQueue(weekOffsets: number[]) {
   const { schedule, device, activityIds } = await openAssignedSchedule();
   for (const day of weekOffsets.map((weekOffset) => getMonday(weekOffset))) {
     await device.runMutation(setHours, { activityId: activityIds[0], day, hours: 8 });
-    await submitWeek(device, day);
+    await device.runMutation(submitWeek, day);
   }
   await schedule.renderApp();
   await openTab('Planner');
@@ -76,6 +73,22 @@ describe('the approval queue', () => {
 
     expect(await screen.findByText('8 h entered')).toBeOnTheScreen();
     expect(screen.getByText('Rejected')).toBeOnTheScreen();
+  });
+});
+
+it('shows this week’s rejection comment in the light text of its dark card', async () => {
+  await renderQueue([0]);
+  await openTimesheet(0);
+  await pressButton('Reject');
+  await replaceText('What needs correcting?', 'Wrong activity');
+  await pressButton('Reject timesheet');
+  await screen.findByText('No timesheets to review.');
+
+  await pressButton('Back');
+  await openTab('Timesheets');
+
+  expect(await screen.findByText('Wrong activity')).toHaveStyle({
+    color: THEMES.light.inverse.colors.onSurface,
   });
 });
 

@@ -44,6 +44,24 @@ test('primary resources are those of the chosen project', async () => {
   ]);
 });
 
+test('a primary resource that is linked to a person has the person’s name', async () => {
+  const [resourceId] = await schedule.addRecords('resource', [
+    { name: 'Foreman', code: '', type: 'labor' },
+  ]);
+  await schedule.addRecords('user', [
+    {
+      name: 'Maria',
+      email: 'maria@example.test',
+      role: 'member',
+      resourceId,
+      isLicenseActive: true,
+    },
+  ]);
+  await schedule.addActivities([{ primaryResourceId: resourceId }]);
+
+  expect(await listLabels('primaryResource')).toEqual(['Maria']);
+});
+
 test('a member is offered only the projects of assigned work', async () => {
   const [activityId] = await schedule.addActivities([{}]);
   await schedule.assignUser(activityId);

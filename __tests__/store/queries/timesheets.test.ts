@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { submitWeek } from '@/__tests__/support/edits';
 import {
   buildCompletedProgress,
   buildStartedProgress,
+  LocalSchedule,
   planDays,
 } from '@/__tests__/support/local-schedule';
-import { getMonday, openAssignedSchedule, submitWeek } from '@/__tests__/support/timesheets';
+import { getMonday, openAssignedSchedule } from '@/__tests__/support/timesheets';
 import { buildAssignment } from '@/dev/stack';
 import { assignments } from '@/store/database/schema/records';
 import { createDeleteEdit, saveEdits } from '@/store/mutations/record-edits';
@@ -97,7 +99,7 @@ describe('listOwnTimesheets', () => {
 
   it('marks an empty week overdue only after the first week with hours', async () => {
     const { device } = await openLoggedWeeks([-3]);
-    await submitWeek(device, getMonday(-3));
+    await device.runMutation(submitWeek, getMonday(-3));
 
     const { earlier } = await device.runQuery(listOwnTimesheets, 4);
 
@@ -112,7 +114,7 @@ describe('listOwnTimesheets', () => {
 describe('listMissingSubmissions', () => {
   it('lists only licensed people with work who have not submitted', async () => {
     const { schedule, device, activityIds } = await openLoggedWeeks([-1]);
-    await submitWeek(device, getMonday(-1));
+    await device.runMutation(submitWeek, getMonday(-1));
     const [assigned, inactive, unassigned] = ['Assigned', 'Inactive', 'Unassigned'].map((name) => ({
       name,
       email: `${name}@example.test`,
@@ -133,6 +135,17 @@ describe('listMissingSubmissions', () => {
 
     expect(people).toMatchObject([{ name: 'Assigned', totalHours: 0 }]);
   });
+
+  it('leaves out a person whose only work is in an archived project', async () => {
+    const schedule = await LocalSchedule.open();
+    const archivedProject = await schedule.addProject('Old', { isArchived: true });
+    const [activityId] = await schedule.addActivities([{}], archivedProject);
+    await schedule.assignUser(activityId);
+
+    const { people } = await schedule.device.runQuery(listMissingSubmissions, -1);
+
+    expect(people).toEqual([]);
+  });
 });
 
 describe('approved weeks', () => {
@@ -140,7 +153,7 @@ describe('approved weeks', () => {
     const { device } = await openLoggedWeeks([-4, -3, -2, -1]);
     for (const weekOffset of [-4, -3, -2]) {
       await device.runMutation(approveTimesheets, [
-        await submitWeek(device, getMonday(weekOffset)),
+        await device.runMutation(submitWeek, getMonday(weekOffset)),
       ]);
     }
     return device;

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { PlannerPageCard } from '@/components/timesheets/export/PlannerPageCard';
 import { Button, Card, EmptyState, SectionHeader } from '@/components/ui';
 import { useProfile } from '@/hooks/use-profile';
+import { useSession } from '@/hooks/use-session';
 import { text } from '@/locales';
 import type { ProjectSummary } from '@/store/queries/projects';
 
@@ -13,6 +15,7 @@ const homeText = text.planner.home;
 export function ProjectList({ summaries }: { summaries: ProjectSummary[] }): ReactElement {
   const navigation = useNavigation();
   const { isDemo } = useProfile();
+  const { server } = useSession();
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
   const active = summaries.filter(({ project }) => !project.isArchived);
   const archived = summaries.filter(({ project }) => project.isArchived);
@@ -33,6 +36,9 @@ export function ProjectList({ summaries }: { summaries: ProjectSummary[] }): Rea
             }}
           />
         </Card>
+      )}
+      {active.length === 0 && server && (
+        <PlannerPageCard serverAddress={server.api.serverAddress} />
       )}
       {[...active, ...(isArchiveOpen ? archived : [])].map((summary) => (
         <ProjectCard key={summary.project.id} summary={summary} />
