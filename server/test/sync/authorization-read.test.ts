@@ -97,6 +97,7 @@ describe.for(READERS)('%s (%s), read by %j,', ([name, entity, expectedReaders]) 
       readerIds: [],
       timesheetReaderIds: [],
       deactivatedUserIds,
+      pushingDevices: [],
     });
     await expect.poll(() => connections.some(({ socket }) => socket.connected)).toBe(false);
     expect(listNotified()).toEqual(expectedReaders);
