@@ -24,6 +24,10 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web colours the thumb of a switch that is on teal; a phone's is white. */
+      [style*='background-color: rgb(0, 150, 136)'] {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>
