@@ -53,7 +53,7 @@ async function createSubmittedWeek({ activityNames = ['Pour base slab'], dayCoun
     return (await (await downloadPayroll('csv', from, to)).text()).split('\n').slice(1, -1);
   }
 
-  return { monday, planner, member, activities, timesheet, download, listCsvLines };
+  return { monday, planner, member, activities, timesheet, downloadPayroll, listCsvLines };
 }
 
 async function createApprovedWeek(options?: Parameters<typeof createSubmittedWeek>[0]) {
@@ -75,7 +75,7 @@ async function terminateCopyConnections() {
 
 describe('CSV', () => {
   test('keeps a name intact, hours numeric and a formula as text', async () => {
-    const { monday, member, timesheet, download } = await createApprovedWeek({
+    const { monday, member, timesheet, downloadPayroll } = await createApprovedWeek({
       activityNames: ['=SUM(A1)'],
     });
     const approvedAt = timesheet.reviewedAt.slice(0, 19).replace('T', ' ');
@@ -97,13 +97,13 @@ describe('CSV', () => {
     ['@A1', `"'@A1"`],
     ['\t=A1', `"'\t=A1"`],
   ])('writes the name %j as one text cell', async (activityName, expectedCell) => {
-    const { download } = await createApprovedWeek({ activityNames: [activityName] });
+    const { downloadPayroll } = await createApprovedWeek({ activityNames: [activityName] });
 
     expect(await (await downloadPayroll('csv')).text()).toContain(`,"A0",${expectedCell},`);
   });
 
   test('is an error, not a short file, when its database connection drops', async () => {
-    const { download } = await createApprovedWeek();
+    const { downloadPayroll } = await createApprovedWeek();
 
     const response = await server.database.transaction(async (transaction) => {
       await transaction.execute('lock table time_entries');
@@ -116,7 +116,7 @@ describe('CSV', () => {
   });
 
   test('is an attachment that is named after its range', async () => {
-    const { download } = await createSubmittedWeek();
+    const { downloadPayroll } = await createSubmittedWeek();
 
     const response = await downloadPayroll('csv', '2020-01-01', '2020-01-31');
 
@@ -129,7 +129,7 @@ describe('CSV', () => {
 
 describe('XLSX', () => {
   test('has text, number and date cells', async () => {
-    const { monday, member, timesheet, download } = await createApprovedWeek({
+    const { monday, member, timesheet, downloadPayroll } = await createApprovedWeek({
       activityNames: ['=SUM(A1)'],
     });
 
