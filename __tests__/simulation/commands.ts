@@ -40,12 +40,10 @@ function runFieldEdit(device: SimulatedDevice, { index, value }: Command) {
 
 export async function resolveConflicts(device: SimulatedDevice, isMineKept: boolean) {
   for (const conflict of await device.device.listConflicts()) {
-    const seenVersions = new Map([[conflict.entityId, conflict.serverRecord?.version ?? 0]]);
+    // The conflict shows this version, and so does the row from now on.
+    device.pulledVersions.set(conflict.entityId, conflict.serverRecord?.version ?? 0);
     device.markResolved(conflict.changes);
-    await device.runEdit(
-      (context) => (isMineKept ? keepMine : keepTheirs)(context, conflict),
-      seenVersions,
-    );
+    await device.runEdit((context) => (isMineKept ? keepMine : keepTheirs)(context, conflict));
   }
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { isInList, replaceRows } from '@/store/database/bulk-statements';
-import { pendingChanges } from '@/store/database/schema/sync';
+import { pendingChanges, pulledRecords } from '@/store/database/schema/sync';
 import { listConflicts, type Conflict } from '@/store/queries/sync-problems';
 import type { StoreContext } from '@/store/store-context';
 import { createQueuedChange, enqueueChanges } from '@/store/sync/enqueue-changes';
@@ -16,6 +16,14 @@ async function takeConflict(
   const conflict = conflicts.find((candidate) => candidate.entity === entity);
   const changeIds = conflict?.changes.map((change) => change.id) ?? [];
   await database.delete(pendingChanges).where(isInList(pendingChanges.id, changeIds));
+  if (conflict) {
+    // The conflict can be ahead of the pull. Without its record, the row would hide fields of the
+    // version that later edits are based on.
+    await database
+      .update(pulledRecords)
+      .set({ record: conflict.serverRecord })
+      .where(and(eq(pulledRecords.entity, entity), eq(pulledRecords.entityId, entityId)));
+  }
   return conflict;
 }
 

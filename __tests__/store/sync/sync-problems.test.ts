@@ -1,5 +1,5 @@
 import { openDevice } from '@/__tests__/support/device';
-import { getRow, setPercent, submitWeek } from '@/__tests__/support/edits';
+import { dropAlternateReplies, getRow, setPercent, submitWeek } from '@/__tests__/support/edits';
 import { setUpTestServer } from '@/__tests__/support/stack';
 import { getLocalToday } from '@/dev/stack';
 import {
@@ -62,6 +62,21 @@ describe('conflicts', () => {
     await device.runMutation(keepTheirs, conflict);
 
     expect(await getRow(device, 'activity', activityId)).toMatchObject({ percentComplete: 45 });
+  });
+
+  test.each([
+    ['mine', keepMine],
+    ['theirs', keepTheirs],
+  ])('keeping %s before the next pull shows their other fields', async (_choice, resolve) => {
+    const { device, activityId } = await arrangeAssignedMember(server);
+    await device.runMutation(setPercent, { activityId, percent: 60 });
+    await server.planner.updateRecord('activity', activityId, { name: 'Pour east slab' });
+    dropAlternateReplies(device, '/changes');
+    await device.runSync();
+
+    await device.runMutation(resolve, (await device.listConflicts())[0]);
+
+    expect(await getRow(device, 'activity', activityId)).toMatchObject({ name: 'Pour east slab' });
   });
 
   test('keeping mine asks again about a version that the user has not seen', async () => {
