@@ -77,7 +77,8 @@ function createConflict(changes: PendingChange[], pulledRecord: AnyRecord | null
     return [];
   }
   // The push reply is ahead of the pulled copy until the next pull has finished.
-  const isReplyNewer = (details.record?.version ?? -1) > (pulledRecord?.version ?? -1);
+  const isReplyNewer =
+    !details.isSuperseded && (details.record?.version ?? -1) > (pulledRecord?.version ?? -1);
   const serverRecord = isReplyNewer ? details.record : pulledRecord;
   const mergedPatch: FieldValues = Object.assign({}, ...changes.map((change) => change.patch));
   // An edit that is kept over someone's deletion restores the record.

@@ -1,5 +1,5 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { eq, lt } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 
 import type { PullPage } from '@/api/sync';
 import type { Timestamp } from '@/domain/dates';
@@ -76,6 +76,10 @@ export async function storePullPage(
       .where(eq(pendingChanges.state, 'acknowledged'))
       .returning({ entityId: pendingChanges.entityId });
     acknowledgedChanges.forEach(({ entityId }) => recordIdsToRebuild.push(entityId));
+    await transaction
+      .update(pendingChanges)
+      .set({ conflict: sql`json_set(${pendingChanges.conflict}, '$.isSuperseded', json('true'))` })
+      .where(eq(pendingChanges.state, 'conflict'));
   }
   await rebuildRows(transaction, recordIdsToRebuild);
 

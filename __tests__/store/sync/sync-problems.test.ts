@@ -79,6 +79,18 @@ describe('conflicts', () => {
     expect(await getRow(device, 'activity', activityId)).toMatchObject({ name: 'Pour east slab' });
   });
 
+  test('resolving a conflict does not bring back an activity that was unassigned', async () => {
+    const { device, activityId } = await arrangeConflict();
+    const assignments = await server.planner.listRecords('assignment');
+    const [assignment] = assignments.filter((candidate) => candidate.activityId === activityId);
+    await server.planner.deleteRecord('assignment', assignment.id);
+    await device.runSync();
+
+    await device.runMutation(keepTheirs, (await device.listConflicts())[0]);
+
+    expect(await getRow(device, 'activity', activityId)).toBeUndefined();
+  });
+
   test('keeping mine asks again about a version that the user has not seen', async () => {
     const { device, activityId, conflict } = await arrangeConflict();
     await setServerPercent(activityId, 50);

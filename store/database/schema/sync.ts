@@ -22,6 +22,8 @@ export interface ChangeSubject {
 export interface ConflictDetails {
   record: AnyRecord | null;
   changedBy: { name: string | null; changedAt: Timestamp } | null;
+  /** Set once a pull has finished since the reply; the pulled copy then supersedes `record`. */
+  isSuperseded?: boolean;
 }
 
 export const pendingChanges = sqliteTable(
