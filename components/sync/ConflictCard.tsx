@@ -5,8 +5,7 @@ import { useResolveConflict } from '@/hooks/use-sync-problems';
 import { text } from '@/locales';
 import type { Conflict } from '@/store/queries/sync-problems';
 import { selectDisplayedFields, type NamesById } from '@/utils/field-values';
-import { formatDateTime } from '@/utils/format-date';
-import { formatErrorCause, joinDetails } from '@/utils/format-text';
+import { formatErrorCause } from '@/utils/format-text';
 
 import { ChangeHeading } from './ChangeHeading';
 import { ValuePanel } from './ValuePanel';
@@ -37,16 +36,15 @@ export function ConflictCard({ conflict, namesById }: ConflictCardProps): ReactE
         ) : (
           <Row align="stretch">
             <ValuePanel
-              title={joinDetails(text.sync.yours, formatDateTime(conflict.editedAt))}
+              title={text.sync.yours}
+              editedAt={conflict.editedAt}
               fields={fields}
               values={conflict.patch}
               namesById={namesById}
             />
             <ValuePanel
-              title={joinDetails(
-                text.sync.theirs,
-                changedBy && formatDateTime(changedBy.changedAt),
-              )}
+              title={text.sync.theirs}
+              editedAt={changedBy?.changedAt}
               fields={fields}
               values={conflict.serverRecord ?? {}}
               namesById={namesById}

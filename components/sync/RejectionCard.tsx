@@ -5,8 +5,7 @@ import { useResolveRejections } from '@/hooks/use-sync-problems';
 import { text } from '@/locales';
 import type { PendingChange } from '@/store/database/schema/sync';
 import { selectDisplayedFields, type NamesById } from '@/utils/field-values';
-import { formatDateTime } from '@/utils/format-date';
-import { formatErrorCause, joinDetails } from '@/utils/format-text';
+import { formatErrorCause } from '@/utils/format-text';
 
 import { ChangeHeading } from './ChangeHeading';
 import { ValuePanel } from './ValuePanel';
@@ -45,7 +44,8 @@ export function RejectionCard({ change, namesById }: RejectionCardProps): ReactE
         {fields.length > 0 && (
           <Row>
             <ValuePanel
-              title={joinDetails(text.sync.youEntered, formatDateTime(new Date(change.createdAt)))}
+              title={text.sync.youEntered}
+              editedAt={new Date(change.createdAt)}
               fields={fields}
               values={change.patch}
               namesById={namesById}
