@@ -35,19 +35,19 @@ const MAX_LATITUDE = 85.05;
 const FIT_PADDING = 80;
 const WORLD_VIEWPORT: Viewport = { lat: 20, lon: 0, zoom: 1 };
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
 /** Returns fractions of the world's width and height, from its north-west corner. */
 function toWorldPoint({ lat, lon }: Coordinates): Point {
-  const radians = (clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
+  const radians = (clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI) };
 }
 
 function fromWorldPoint({ x, y }: Point): Coordinates {
-  const radians = Math.atan(Math.sinh((0.5 - clamp(y, 0, 1)) * 2 * Math.PI));
-  return { lat: (radians * 180) / Math.PI, lon: (clamp(x, 0, 1) - 0.5) * 360 };
+  const radians = Math.atan(Math.sinh((0.5 - clampValue(y, 0, 1)) * 2 * Math.PI));
+  return { lat: (radians * 180) / Math.PI, lon: (clampValue(x, 0, 1) - 0.5) * 360 };
 }
 
 function getScale(zoom: number): number {
@@ -74,7 +74,7 @@ export function panViewport(viewport: Viewport, offset: Point): Viewport {
 }
 
 export function zoomViewport(viewport: Viewport, zoomChange: number): Viewport {
-  return { ...viewport, zoom: clamp(viewport.zoom + zoomChange, MIN_ZOOM, MAX_ZOOM) };
+  return { ...viewport, zoom: clampValue(viewport.zoom + zoomChange, MIN_ZOOM, MAX_ZOOM) };
 }
 
 export function getVisibleBounds(viewport: Viewport, { width, height }: Size): Bounds {
@@ -114,5 +114,5 @@ export function fitViewport(points: readonly Coordinates[], size: Size): Viewpor
   );
   const zoom = Number.isFinite(scale) ? Math.log2(scale / WORLD_SIZE) : SITE_ZOOM;
   const center = fromWorldPoint({ x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 });
-  return { ...center, zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM) };
+  return { ...center, zoom: clampValue(zoom, MIN_ZOOM, MAX_ZOOM) };
 }

@@ -14,7 +14,7 @@ export async function startSmtpInbox() {
   let smtpServer: SMTPServer;
   let port = 0;
 
-  async function start() {
+  async function startListening() {
     smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
@@ -33,10 +33,10 @@ export async function startSmtpInbox() {
     port = getListeningPort(smtpServer.server);
   }
 
-  await start();
+  await startListening();
   return {
     url: `smtp://127.0.0.1:${port}`,
-    start,
+    start: startListening,
     stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
     countUnreadMails: (address: string) =>
       unreadMails.filter(({ recipients }) => recipients.includes(address)).length,

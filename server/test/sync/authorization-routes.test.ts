@@ -36,26 +36,26 @@ beforeAll(async () => {
   }
 });
 
-const get = (buildPath) => (client) => client.sendRequest(buildPath());
+const createGetRequest = (buildPath) => (client) => client.sendRequest(buildPath());
 
 // prettier-ignore
 const REQUESTS = [
   ['push', EVERYONE, (client) => client.postJson('/sync', { deviceId: 'phone', changes: [] })],
-  ['pull', EVERYONE, get(() => '/changes')],
-  ['read an activity’s history', ASSIGNEES_AND_PLANNER, get(() => `/activities/${site.activity.id}/history`)],
-  ['read a related activity’s history', ASSIGNEES_AND_PLANNER, get(() => `/activities/${site.related.id}/history`)],
-  ['read an unrelated activity’s history', PLANNER, get(() => `/activities/${site.unrelated.id}/history`)],
-  ['read the field updates', PLANNER, get(() => `/field-updates?todayStart=${site.activity.updatedAt}`)],
-  ['read the geocoding state', PLANNER, get(() => `/activities/${site.activity.id}/geocoding`)],
+  ['pull', EVERYONE, createGetRequest(() => '/changes')],
+  ['read an activity’s history', ASSIGNEES_AND_PLANNER, createGetRequest(() => `/activities/${site.activity.id}/history`)],
+  ['read a related activity’s history', ASSIGNEES_AND_PLANNER, createGetRequest(() => `/activities/${site.related.id}/history`)],
+  ['read an unrelated activity’s history', PLANNER, createGetRequest(() => `/activities/${site.unrelated.id}/history`)],
+  ['read the field updates', PLANNER, createGetRequest(() => `/field-updates?todayStart=${site.activity.updatedAt}`)],
+  ['read the geocoding state', PLANNER, createGetRequest(() => `/activities/${site.activity.id}/geocoding`)],
   ['upload a photo', ASSIGNEES_AND_PLANNER, (client) => uploadFile(client, buildPhotoFields(site.activity.id))],
   ['upload a photo to a related activity', PLANNER, (client) => uploadFile(client, buildPhotoFields(site.related.id))],
   ['upload a document', PLANNER, (client) => uploadFile(client, buildDocumentFields(site.activity.id))],
-  ['download a photo', ASSIGNEES_AND_PLANNER, get(() => `/attachments/${fileIds.photo}/file`)],
-  ['download a related activity’s photo', PLANNER, get(() => `/attachments/${fileIds.relatedPhoto}/file`)],
-  ['download a document', ASSIGNEES_AND_PLANNER, get(() => `/documents/${fileIds.document}/file`)],
-  ['download a related activity’s document', PLANNER, get(() => `/documents/${fileIds.relatedDocument}/file`)],
-  ['export payroll', PLANNER, get(() => `/exports/payroll?from=${MONDAY}&to=${MONDAY}&format=csv`)],
-  ['export progress', PLANNER, get(() => `/exports/progress/${site.project.id}`)],
+  ['download a photo', ASSIGNEES_AND_PLANNER, createGetRequest(() => `/attachments/${fileIds.photo}/file`)],
+  ['download a related activity’s photo', PLANNER, createGetRequest(() => `/attachments/${fileIds.relatedPhoto}/file`)],
+  ['download a document', ASSIGNEES_AND_PLANNER, createGetRequest(() => `/documents/${fileIds.document}/file`)],
+  ['download a related activity’s document', PLANNER, createGetRequest(() => `/documents/${fileIds.relatedDocument}/file`)],
+  ['export payroll', PLANNER, createGetRequest(() => `/exports/payroll?from=${MONDAY}&to=${MONDAY}&format=csv`)],
+  ['export progress', PLANNER, createGetRequest(() => `/exports/progress/${site.project.id}`)],
   ['invite a user', PLANNER, (client) => client.postJson('/users', { name: 'Maria', email: `${randomUUID()}@example.com`, role: 'member' })],
 ];
 

@@ -13,12 +13,12 @@ const server = useTestServer();
 /** An empty push occupies the queue first, so that the given pushes form the next group. */
 function pushAsGroup(...pushes) {
   const queue = new PushQueue(server.dependencies);
-  const send = ([{ user, deviceId }, ...changes]) =>
+  const sendPush = ([{ user, deviceId }, ...changes]) =>
     pushChanges(server.database, queue, {
       user,
       ...parsePushRequest(JSON.stringify({ deviceId, changes })),
     });
-  const [, ...replies] = [[pushes[0][0]], ...pushes].map(send);
+  const [, ...replies] = [[pushes[0][0]], ...pushes].map(sendPush);
   return replies;
 }
 

@@ -102,10 +102,10 @@ describe('a relationship', () => {
     const activities = await planner.applyAll(
       Array.from({ length: 5 }, () => buildActivity(project)),
     );
-    const link = (from, to) => buildRelationship(activities[from].id, activities[to].id);
-    await planner.applyAll([link(0, 1), link(2, 3), link(3, 4)]);
+    const buildLink = (from, to) => buildRelationship(activities[from].id, activities[to].id);
+    await planner.applyAll([buildLink(0, 1), buildLink(2, 3), buildLink(3, 4)]);
 
-    const results = await planner.push([link(1, 2), link(4, 0)]);
+    const results = await planner.push([buildLink(1, 2), buildLink(4, 0)]);
 
     expect(results).toMatchObject([{ status: 'ok' }, describeRejection('relationship_cycle')]);
   });

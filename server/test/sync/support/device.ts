@@ -14,7 +14,7 @@ export function createDevice(serverUrl: string, { user, token }: { user: User; t
   const recordsByKey = new Map<string, SyncedRecord>();
   let cursor: string | undefined;
 
-  async function push(changes: unknown[]) {
+  async function pushChanges(changes: unknown[]) {
     const response = await client.postJson('/sync', { deviceId, changes });
     const body = await response.json();
     expect(response.status, JSON.stringify(body)).toBe(200);
@@ -22,12 +22,12 @@ export function createDevice(serverUrl: string, { user, token }: { user: User; t
   }
 
   async function pushOne(change: unknown) {
-    return (await push([change]))[0];
+    return (await pushChanges([change]))[0];
   }
 
   /** Returns the records, and fails unless every change is accepted. */
   async function applyAll(changes: TestChange[]) {
-    const results = await push(changes);
+    const results = await pushChanges(changes);
     expect(results.filter(({ status }) => status !== 'ok')).toEqual([]);
     return results.map(({ record }) => record);
   }
@@ -45,7 +45,7 @@ export function createDevice(serverUrl: string, { user, token }: { user: User; t
   }
 
   /** Returns every record that the device holds afterwards, by `<entity>/<id>`. */
-  async function pull() {
+  async function pullChanges() {
     let page;
     do {
       page = await pullPage();
@@ -58,13 +58,13 @@ export function createDevice(serverUrl: string, { user, token }: { user: User; t
     user,
     token,
     deviceId,
-    push,
+    push: pushChanges,
     pushOne,
     applyAll,
     apply: async (change: TestChange) => (await applyAll([change]))[0],
     pullPage,
-    pull,
-    pullRecord: async (entity: string, id: string) => (await pull()).get(`${entity}/${id}`),
+    pull: pullChanges,
+    pullRecord: async (entity: string, id: string) => (await pullChanges()).get(`${entity}/${id}`),
     createOtherDevice: () => createDevice(serverUrl, { user, token }),
   };
 }
